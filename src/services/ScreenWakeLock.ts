@@ -1,0 +1,3 @@
+export interface ScreenWakeLock {
+  setKeepAwake(shouldKeepAwake: boolean): void;
+}
