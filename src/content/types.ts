@@ -14,6 +14,29 @@ export type Grader =
 /** `<collection>:<number>`, `quran:<surah>:<ayah>` or `quran:<surah>:<first>-<last>`. */
 export type SourceRef = string;
 
+export const SOURCE_COLLECTIONS = [
+  'quran',
+  'bukhari',
+  'muslim',
+  'abudawud',
+  'tirmidhi',
+  'nasai',
+  'ibnmajah',
+  'adab',
+  'ahmad',
+  'darimi',
+  'hakim',
+  'nasai-amal',
+  'ibnsunni',
+] as const;
+export type SourceCollection = (typeof SOURCE_COLLECTIONS)[number];
+
+export interface ParsedSourceRef {
+  collection: SourceCollection;
+  /** `6312` for a hadith; `2:255` or `2:285-286` for the Qur'an. */
+  number: string;
+}
+
 /** A departure of the displayed Arabic from the cited record. */
 export interface WordingChange {
   sourceText: string;

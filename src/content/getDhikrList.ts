@@ -1,0 +1,5 @@
+import type { Dhikr } from './types';
+
+export function getDhikrList(): Dhikr[] {
+  return require('./dhikr.json');
+}

@@ -1,0 +1,5 @@
+import type { DivineNameList } from './types';
+
+export function getDivineNameList(): DivineNameList {
+  return require('./divineNames.json');
+}
