@@ -33,6 +33,8 @@ export interface CalculationSettings {
 export interface PrayerDay {
   localDate: LocalDate;
   times: Record<TimeName, Instant>;
+  /** Astronomical sunset. An offset, a Maghrib angle or a correction can put Maghrib after it. */
+  sunset: Instant;
   /** The times that a high-latitude or polar rule set. */
   estimatedTimes: TimeName[];
   /** Fajr of the following date, which ends Isha and the night. It can equal `times.isha`. */
