@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0C1714</color>
+    <color name="primary">#8BC4AB</color>
+</resources>
