@@ -18,8 +18,10 @@ export interface City extends ZonedCoordinates {
 }
 
 export interface CityMatch extends City {
-  /** Distinguishes cities that share a name and a country; null when the name is unique there. */
+  /** The state's name for a city in the United States, otherwise null. */
   region: string | null;
+  /** A city close by, where the name, `region` and country are those of another city too. */
+  nearCity: string | null;
 }
 
 export interface Location extends ZonedCoordinates {

@@ -1,0 +1,5 @@
+import type { CountryNames } from './types';
+
+export function getCountryNames(): CountryNames {
+  return require('./countries.json');
+}

@@ -1,0 +1,35 @@
+/** What a group of cities shares. `state` is a postal code, in the United States only. */
+export interface Area {
+  countryCode: string;
+  tz: string;
+  state?: string;
+}
+
+/** `latitudes` and `longitudes` hold degrees times this factor, as integers. */
+export const COORDINATE_SCALE = 10_000;
+
+/** Ends each search key of a city. */
+export const KEY_TERMINATOR = '|';
+
+/** Columns indexed by city, in descending order of population. */
+export interface CityTable {
+  /** Percent-encoded, because Hermes stores a string that is not pure ASCII as UTF-16. */
+  encodedNames: string[];
+  /** The key of the displayed name, then those of the alternate names. */
+  latinKeys: string[];
+  arabicKeys: string[];
+  latitudes: number[];
+  longitudes: number[];
+  populations: number[];
+  areaIndexes: number[];
+  areas: Area[];
+  /** For a city that shares its name with another in its area, the index of a city close to it. */
+  nearCityIndexes: Record<number, number>;
+}
+
+type TextColumn = 'encodedNames' | 'latinKeys' | 'arabicKeys';
+
+/** The form of cities.json. A text column is one string of lines, which takes less bytecode. */
+export type PackedCityTable = Omit<CityTable, TextColumn> & Record<TextColumn, string>;
+
+export type CountryNames = Record<string, { en: string; ar: string }>;
