@@ -39,8 +39,8 @@ function isSameLetter(actual: LetterContext, expected: LetterContext): boolean {
 }
 
 function isSameVowel(actual: LetterContext, expected: LetterContext): boolean {
-  const isLastLetter = actual.next === undefined;
-  if (isLastLetter || expected.vowel === '' || expected.base === 'ا') {
+  const isPauseForm = !actual.next && [actual.vowel, expected.vowel].includes(SUKUN);
+  if (isPauseForm || expected.vowel === '' || expected.base === 'ا') {
     return true;
   }
   if (expected.vowel === SUKUN) {

@@ -95,10 +95,6 @@ export function verifyGrade(dua: GradedDua, record: CorpusRecord): string[] {
     return [`${record.ref} has no verdict by ${dua.gradedBy}`];
   }
   return isInBothNotes(GRADER_NAMES[dua.gradedBy], dua)
-    ? verifyOtherGraders(
-        dua,
-        dua.grade.replace(/^./, first => first.toUpperCase()),
-        record,
-      )
+    ? verifyOtherGraders(dua, dua.grade, record)
     : [`the corpus has no verdict by ${dua.gradedBy} on ${record.ref}, so both notes must cite it`];
 }

@@ -26,6 +26,7 @@ describe('a hadith passage', () => {
     ['a changed dot', 'عَذَابَكَ', 'عَدَابَكَ'],
     ['a changed vowel', 'تَبْعَثُ', 'تُبْعَثُ'],
     ['a changed case ending', 'يَوْمَ', 'يَوْمُ'],
+    ['a changed last vowel', 'عِبَادَكَ', 'عِبَادَكِ'],
     ['a missing vowel', 'عَذَابَكَ', 'عذَابَكَ'],
     ['a missing sukun', 'تَبْعَثُ', 'تَبعَثُ'],
     ['a missing shadda', 'رَبِّ', 'رَبِ'],

@@ -73,7 +73,8 @@ function createVowelPattern(word: MarkedWord, index: number, precedesWasl: boole
     return canBeShort ? `[${short}${long}]` : long;
   }
   if (next) {
-    return short;
+    // Dawud is spelt with one waw for both the consonant and the long vowel.
+    return letter?.base === 'و' && word.plain.endsWith('داود') ? 'ū' : short;
   }
   const pronounVowel = letter?.base === 'ه' ? { u: '|ū', i: '|ī' }[short] : undefined;
   return `(?:${short}${pronounVowel ?? ''}|${AT_STOP})`;
