@@ -7,6 +7,7 @@ import type { CityMatch } from './types';
 
 export const MAX_RESULT_COUNT = 30;
 export const MAX_QUERY_LENGTH = 100;
+const MIN_NAME_LENGTH = 2;
 const MIN_SUBSTRING_LENGTH = 4;
 /** The longest city name, in words, that a country or state can follow. */
 const MAX_NAME_WORD_COUNT = 4;
@@ -86,6 +87,9 @@ function matchWholeQuery(key: string): Matches {
 function matchQualifiedName(words: string[]): Matches {
   for (let count = Math.min(words.length - 1, MAX_NAME_WORD_COUNT); count > 0; count--) {
     const key = toCityKey(words.slice(0, count).join(''));
+    if (key.length < MIN_NAME_LENGTH) {
+      break;
+    }
     const areas = findAreasByPrefix(toCityKey(words.slice(count).join('')));
     const matches =
       areas.size > 0

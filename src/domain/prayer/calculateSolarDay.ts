@@ -1,14 +1,11 @@
 import type { Coordinates } from '../location/types';
 import type { Instant, LocalDate } from '../time/types';
 import { DAY_MS, MINUTE_MS } from '../time/units';
-import {
-  type AdhanTimes,
-  calculateAdhanTimes,
-  MOONSIGHTING_HIGH_LATITUDE,
-} from './calculateAdhanTimes';
+import { type AdhanTimes, MOONSIGHTING_HIGH_LATITUDE } from './calculateAdhanTimes';
 import { calculateAsr } from './calculateAsr';
 import { calculateSolarAltitude } from './calculateSolarAltitude';
 import { calculateSolarPosition } from './calculateSolarPosition';
+import { calculateUnroundedTimes } from './calculateUnroundedTimes';
 import { clamp } from './clamp';
 import { getMethod, type Method, type MethodId } from './methods';
 import { estimateTransit } from './solarDate';
@@ -17,7 +14,6 @@ import { type CalculationSettings, type PrayerDay, TIME_NAMES, type TimeName } f
 /** A method's times before Ramadan, the adjacent days and the user's corrections are applied. */
 export type SolarDay = Pick<PrayerDay, 'times' | 'sunset' | 'estimatedTimes'>;
 
-const HIGH_LATITUDE = 48;
 /** Keeps the Sun at least 1° above the horizon at noon and 1° below it at midnight. */
 const MAX_LATITUDE_PLUS_DECLINATION = 89;
 /** Larger than the disagreement between adhan and `calculateSolarAltitude`. */
@@ -32,18 +28,6 @@ function limitLatitude(transit: Instant, { lat, lon }: Coordinates): number {
   );
   const maxLatitude = MAX_LATITUDE_PLUS_DECLINATION - Math.max(...declinations);
   return clamp(lat, -maxLatitude, maxLatitude);
-}
-
-function needsHighLatitudeRule(
-  transit: Instant,
-  { lat, lon }: Coordinates,
-  method: Method,
-): boolean {
-  const lowestAltitude = Math.abs(lat + calculateSolarPosition(transit, lon).declination) - 90;
-  return (
-    Math.abs(lat) > HIGH_LATITUDE ||
-    lowestAltitude > -Math.max(method.fajrAngle, method.ishaAngle ?? 0)
-  );
 }
 
 /** The times at which the Sun is not at the method's angle, because a night limit set them. */
@@ -83,10 +67,7 @@ export function calculateSolarDay(
   const method = getMethod(settings.method);
   const transit = estimateTransit(solarDate, location.lon);
   const coordinates = { lat: limitLatitude(transit, location), lon: location.lon };
-  const rule = needsHighLatitudeRule(transit, coordinates, method)
-    ? settings.highLat
-    : 'middleOfTheNight';
-  const adhanTimes = calculateAdhanTimes(solarDate, coordinates, settings.method, rule);
+  const adhanTimes = calculateUnroundedTimes(solarDate, coordinates, settings);
   const exactTimes = {
     ...adhanTimes,
     asr: calculateAsr(adhanTimes.dhuhr, coordinates, settings.asr),
