@@ -1,4 +1,4 @@
-export type WeatherCondition = 'clear' | 'rain' | 'thunder' | 'wind';
+import type { WeatherCondition } from '../domain/weather/types';
 
 export interface WeatherSource {
   /** Rejects when the condition cannot be obtained. */

@@ -1,0 +1,3 @@
+export type WeatherCondition = 'clear' | 'rain' | 'thunder' | 'wind';
+
+export type WeatherMoment = 'rain' | 'afterRain' | 'thunder' | 'wind';
