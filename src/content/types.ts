@@ -59,7 +59,7 @@ export interface DuaEntry {
   translit: string;
   translation: string;
   /** Records that contain the wording, strongest first. */
-  sourceRefs: SourceRef[];
+  sourceRefs: [SourceRef, ...SourceRef[]];
   /** Records that give the occasion or the count but not the wording. */
   contextRefs?: SourceRef[];
   grade: Grade;

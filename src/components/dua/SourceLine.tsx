@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Dua } from '../../content/types';
+import { formatSourceRef } from '../../i18n/formatSourceRef';
+import { spacing } from '../../theme';
+import { Text } from '../ui/Text';
+import { GradeBadge } from './GradeBadge';
+
+interface SourceLineProps {
+  dua: Dua;
+  isCentered?: boolean;
+}
+
+/** The grade and the strongest source. */
+export function SourceLine({ dua, isCentered = false }: SourceLineProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.row, isCentered && styles.centered]}>
+      <GradeBadge grade={dua.grade} />
+      <Text variant="caption" color="textSecondary">
+        {formatSourceRef(t, dua.sourceRefs[0])}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  centered: { justifyContent: 'center' },
+});

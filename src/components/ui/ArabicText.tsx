@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, useWindowDimensions, type TextProps } from 'react-native';
+import { fonts, getArabicFontSize, useColors, useTextScales, type ColorName } from '../../theme';
+
+interface ArabicTextProps extends TextProps {
+  size?: number;
+  color?: ColorName;
+  /** Replaces the user's reading scale: 1 for ornamental text. */
+  scale?: number;
+}
+
+/** Stacked vowel marks are clipped on Android in a line shorter than twice the font size. */
+const LINE_HEIGHT_EM = 2.05;
+
+/** Vocalised Arabic in Amiri: centred, marked as Arabic, and never split inside a word. */
+export function ArabicText({
+  size = 28,
+  color = 'textArabic',
+  scale,
+  style,
+  ...props
+}: ArabicTextProps): ReactElement {
+  const colors = useColors();
+  const { readingScale } = useTextScales();
+  const fontSize = getArabicFontSize(size, scale ?? readingScale, useWindowDimensions().width);
+  return (
+    <NativeText
+      accessibilityLanguage="ar"
+      allowFontScaling={false}
+      textBreakStrategy="simple"
+      {...props}
+      style={[
+        styles.text,
+        { fontSize, lineHeight: fontSize * LINE_HEIGHT_EM, color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontFamily: fonts.scripture, textAlign: 'center', writingDirection: 'rtl' },
+});

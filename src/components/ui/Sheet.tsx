@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createThemedStyles, durationsMs, spacing, useReduceMotion } from '../../theme';
+import { IconButton } from './IconButton';
+import { ScrollBody } from './ScrollBody';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+}
+
+const DISMISS_DISTANCE = 90;
+
+/** The content of a route that is registered with `SHEET_OPTIONS`. */
+export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const reduceMotion = useReduceMotion();
+  const duration = reduceMotion ? 0 : durationsMs.standard;
+  const offset = useSharedValue(reduceMotion ? 0 : height);
+
+  useEffect(() => {
+    offset.set(withTiming(0, { duration }));
+  }, [offset, duration]);
+
+  function leaveRoute(): void {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  function closeSheet(): void {
+    if (reduceMotion) {
+      leaveRoute();
+    } else {
+      offset.set(withTiming(height, { duration }, () => scheduleOnRN(leaveRoute)));
+    }
+  }
+
+  const dragGesture = usePanGesture({
+    activeOffsetY: spacing.sm,
+    onUpdate: event => {
+      'worklet';
+      offset.set(Math.max(event.translationY, 0));
+    },
+    onDeactivate: () => {
+      'worklet';
+      if (offset.get() > DISMISS_DISTANCE) {
+        scheduleOnRN(closeSheet);
+      } else {
+        offset.set(withTiming(0, { duration }));
+      }
+    },
+  });
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  return (
+    <View aria-modal onAccessibilityEscape={closeSheet} style={styles.container}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <Animated.View testID="sheet-panel" style={[styles.panel, panelStyle]}>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header}>
+            <View style={styles.handle} />
+            <View style={styles.titleRow}>
+              <View style={styles.titles}>
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="secondary" color="textSecondary">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
+            </View>
+          </View>
+        </GestureDetector>
+        <ScrollBody>{children}</ScrollBody>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { backgroundColor: colors.scrim },
+  panel: {
+    maxHeight: '88%',
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    backgroundColor: colors.background,
+  },
+  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  handle: {
+    width: 40,
+    height: 5,
+    alignSelf: 'center',
+    borderRadius: 3,
+    backgroundColor: colors.outline,
+    opacity: 0.5,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1, paddingStart: spacing.xs },
+}));

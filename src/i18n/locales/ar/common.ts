@@ -1,0 +1,30 @@
+export const common = {
+  appName: 'أصيل',
+  back: 'رجوع',
+  close: 'إغلاق',
+  cancel: 'إلغاء',
+  continue: 'متابعة',
+  done: 'تم',
+  dismiss: 'إخفاء',
+  tryAgain: 'إعادة المحاولة',
+  openSettings: 'فتح إعدادات الهاتف',
+  clearSearch: 'مسح البحث',
+  increase: 'زيادة {{name}}',
+  decrease: 'إنقاص {{name}}',
+  listSeparator: '، ',
+  tabs: { Today: 'اليوم', Library: 'المكتبة', Programs: 'الأوراد' },
+  tasbeeh: 'المسبحة',
+  storageFaults: {
+    readFailed: { title: 'تعذّر فتح بياناتك', message: 'لم يُستبدل منها شيء. اضغط لإعادة المحاولة.' },
+    writeFailed: {
+      title: 'لم يُحفظ التغيير',
+      message: 'تأكد من وجود مساحة في الهاتف، ثم اضغط لإعادة المحاولة.',
+    },
+    newerVersion: { title: 'بياناتك من إصدار أحدث', message: 'حدّث التطبيق لحفظ التغييرات.' },
+  },
+  recovery: {
+    title: 'حدث خطأ',
+    message: 'تعذّر عرض هذه الشاشة. أدعيتك المحفوظة وإعداداتك في أمان.',
+    action: 'البدء من جديد',
+  },
+} as const;

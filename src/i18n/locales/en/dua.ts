@@ -1,0 +1,1 @@
+export const dua = {} as const;

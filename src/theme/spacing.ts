@@ -1,0 +1,4 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const SCREEN_PADDING = spacing.lg;
+export const MIN_TOUCH_SIZE = 44;
