@@ -1,0 +1,15 @@
+import type { Runtime } from './getRuntime';
+import { rescheduleReminders } from './rescheduleReminders';
+
+/** Prompts if the system allows it, then rebuilds the schedule. Only a user's tap may call this. */
+export async function requestNotificationPermission(runtime: Runtime): Promise<void> {
+  const { reminderScheduler } = runtime.services;
+  try {
+    if ((await reminderScheduler.permissionState()) === 'requestable') {
+      await reminderScheduler.requestPermission();
+    }
+    await rescheduleReminders(runtime);
+  } catch {
+    runtime.session.reminders.setState({ hasFailed: true });
+  }
+}
