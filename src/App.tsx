@@ -1,0 +1,45 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/app/ErrorBoundary';
+import { LanguageProvider } from './components/app/LanguageProvider';
+import { ThemeProvider } from './components/app/ThemeProvider';
+import { RuntimeContext } from './hooks/useRuntime';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Services } from './services/Services';
+import { getRuntime } from './tasks/getRuntime';
+import { startMonitoring } from './tasks/startMonitoring';
+import { synchronizeRecords } from './tasks/synchronizeRecords';
+
+export function App({ services }: { services: Services }): ReactElement | null {
+  const runtime = getRuntime(services);
+  const [hasReadStorage, setHasReadStorage] = useState(false);
+
+  useEffect(() => {
+    synchronizeRecords(runtime).then(() => setHasReadStorage(true));
+    return startMonitoring(runtime);
+  }, [runtime]);
+
+  // The native window shows the launch colour until the language and theme are known.
+  if (!hasReadStorage) {
+    return null;
+  }
+  return (
+    <RuntimeContext value={runtime}>
+      <GestureHandlerRootView style={styles.root}>
+        <SafeAreaProvider>
+          <ThemeProvider>
+            <LanguageProvider>
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
+            </LanguageProvider>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </RuntimeContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/ui/Screen';
+import { TabHeader } from '../../components/ui/TabHeader';
+
+export function ProgramsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Programs')} subtitle="" />}>{null}</Screen>
+  );
+}
