@@ -1,4 +1,9 @@
 import type { ReactElement } from 'react';
-import { Stack } from '../Stack';
+import { ReaderOptionsScreen } from '../../screens/dua/ReaderOptionsScreen';
+import { SHEET_OPTIONS, Stack } from '../Stack';
 
-export const libraryRoutes: ReactElement = <Stack.Group>{null}</Stack.Group>;
+export const libraryRoutes: ReactElement = (
+  <Stack.Group>
+    <Stack.Screen name="ReaderOptions" component={ReaderOptionsScreen} options={SHEET_OPTIONS} />
+  </Stack.Group>
+);
