@@ -9,6 +9,7 @@ import {
   KEY_TERMINATOR,
   type PackedCityTable,
 } from '../../src/content/cities/types';
+import { deriveCityName } from '../../src/domain/location/deriveCityName';
 import { isKnownTimeZone } from '../../src/domain/time/zone';
 import { findNearCityIndexes } from './findNearCityIndexes';
 import { listArabicKeys, listLatinKeys } from './listSearchKeys';
@@ -20,15 +21,18 @@ function joinKeys(keys: string[]): string {
   return keys.map(key => key + KEY_TERMINATOR).join('');
 }
 
+function encodeName(city: SourceCity): string {
+  const isDerivable = city.name === deriveCityName(joinKeys(listLatinKeys(city)));
+  return isDerivable ? '' : city.name.replace(/[^ -~]|%/gu, encodeURIComponent);
+}
+
 function packCities(cities: SourceCity[]): PackedCityTable {
   const serializedAreas = cities.map(({ countryCode, tz, state }) =>
     JSON.stringify({ countryCode, tz, state } satisfies Area),
   );
   const uniqueAreas = [...new Set(serializedAreas)];
   return {
-    encodedNames: cities
-      .map(city => city.name.replace(/[^ -~]|%/gu, encodeURIComponent))
-      .join('\n'),
+    encodedNames: cities.map(encodeName).join('\n'),
     latinKeys: cities.map(city => joinKeys(listLatinKeys(city))).join('\n'),
     arabicKeys: cities.map(city => joinKeys(listArabicKeys(city))).join('\n'),
     latitudes: cities.map(city => Math.round(city.lat * COORDINATE_SCALE)),

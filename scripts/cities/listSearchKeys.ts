@@ -1,3 +1,4 @@
+import { encodeArabicKey } from '../../src/domain/location/encodeArabicKey';
 import { toCityKey } from '../../src/domain/location/toCityKey';
 import { isCapital, type SourceCity } from './readSourceCities';
 
@@ -5,7 +6,6 @@ import { isCapital, type SourceCity } from './readSourceCities';
 const MIN_ALTERNATE_POPULATION = 200_000;
 const MAX_ALTERNATE_KEY_LENGTH = 20;
 const LATIN_KEY_PATTERN = /^[a-z\d]+$/;
-const ARABIC_KEY_PATTERN = /^[\u0621-\u06ff]+$/;
 const ABBREVIATIONS: [RegExp, string][] = [
   [/\bSaint\b/, 'St'],
   [/\bSt\b/, 'Saint'],
@@ -42,8 +42,8 @@ export function listLatinKeys(city: SourceCity): string[] {
 
 /** Every Arabic-script name is an alternate, so the key of the displayed name is empty. */
 export function listArabicKeys(city: SourceCity): string[] {
-  const keys = [...new Set(city.alternateNames.map(toCityKey))].filter(
-    key => ARABIC_KEY_PATTERN.test(key) && key.length <= MAX_ALTERNATE_KEY_LENGTH,
-  );
+  const keys = [...new Set(city.alternateNames.map(toCityKey))]
+    .map(key => encodeArabicKey(key) ?? '')
+    .filter(key => key !== '' && key.length <= MAX_ALTERNATE_KEY_LENGTH);
   return keys.length > 0 ? ['', ...keys] : [];
 }

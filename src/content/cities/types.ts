@@ -13,10 +13,14 @@ export const KEY_TERMINATOR = '|';
 
 /** Columns indexed by city, in descending order of population. */
 export interface CityTable {
-  /** Percent-encoded, because Hermes stores a string that is not pure ASCII as UTF-16. */
+  /**
+   * Percent-encoded, because Hermes stores a string that is not pure ASCII as UTF-16. Empty where
+   * the name is its first Latin key with a capital initial.
+   */
   encodedNames: string[];
   /** The key of the displayed name, then those of the alternate names. */
   latinKeys: string[];
+  /** In the form of `encodeArabicKey`. */
   arabicKeys: string[];
   latitudes: number[];
   longitudes: number[];

@@ -1,6 +1,7 @@
 import { getCityTable } from '../../content/cities/getCityTable';
 import { STATE_NAMES } from '../../content/cities/stateNames';
 import { COORDINATE_SCALE } from '../../content/cities/types';
+import { deriveCityName } from './deriveCityName';
 import type { City, CityMatch } from './types';
 
 function getCell<T>(column: T[], index: number): T {
@@ -15,7 +16,9 @@ export function getCity(index: number): City {
   const table = getCityTable();
   const { countryCode, tz } = getCell(table.areas, getCell(table.areaIndexes, index));
   return {
-    name: decodeURIComponent(getCell(table.encodedNames, index)),
+    name:
+      decodeURIComponent(getCell(table.encodedNames, index)) ||
+      deriveCityName(getCell(table.latinKeys, index)),
     countryCode,
     lat: getCell(table.latitudes, index) / COORDINATE_SCALE,
     lon: getCell(table.longitudes, index) / COORDINATE_SCALE,

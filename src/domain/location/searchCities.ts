@@ -1,5 +1,6 @@
 import { getCityTable } from '../../content/cities/getCityTable';
 import { KEY_TERMINATOR } from '../../content/cities/types';
+import { encodeArabicKey } from './encodeArabicKey';
 import { findAreasByName, findAreasByPrefix } from './findAreas';
 import { getCityMatch } from './getCity';
 import { isArabicKey, toCityKey } from './toCityKey';
@@ -47,12 +48,17 @@ function createKeyWeigher(key: string): (cityKeys: string) => number {
 }
 
 /** Cities are in descending order of population, so the first of each weight are its best. */
-function matchName(key: string, areas?: Set<number>): Matches {
+function matchName(nameKey: string, areas?: Set<number>): Matches {
   const { latinKeys, arabicKeys, areaIndexes } = getCityTable();
-  const getWeight = createKeyWeigher(key);
+  const isArabic = isArabicKey(nameKey);
+  const key = isArabic ? encodeArabicKey(nameKey) : nameKey;
   const matches: Matches = new Map();
+  if (key === null) {
+    return matches;
+  }
+  const getWeight = createKeyWeigher(key);
   const countsByWeight = new Map<number, number>();
-  (isArabicKey(key) ? arabicKeys : latinKeys).forEach((cityKeys, index) => {
+  (isArabic ? arabicKeys : latinKeys).forEach((cityKeys, index) => {
     if (!cityKeys.includes(key) || areas?.has(Number(areaIndexes[index])) === false) {
       return;
     }
