@@ -1,33 +1,52 @@
 import type { Category, DuaEntry } from '../../content/types';
-import { foldLetters } from '../text/foldLetters';
-import { MAX_QUERY_LENGTH } from './limits';
+import { createSearchIndex } from './createSearchIndex';
+import { getPriors } from './getPriors';
+import { findRecitedFragments, scoreRecitation, scoreSubstring } from './matchPhrases';
+import { splitWords } from './normalizeText';
+import { normalizeQuery, parseQuery } from './parseQuery';
+import { scoreSources } from './scoreSources';
+import { scoreTerms } from './scoreTerms';
 
-function normalizeText(text: string): string {
-  return foldLetters(text).replace(/['‘’-]/g, '');
+/** A dua is listed if it contains the query as a substring or reaches both of these. */
+const MIN_SCORE = 0.18;
+const MIN_SHARE_OF_BEST_SCORE = 0.5;
+
+function sumScores(scoreMaps: Map<number, number>[]): Map<number, number> {
+  const sums = new Map<number, number>();
+  for (const scores of scoreMaps) {
+    scores.forEach((score, duaIndex) => sums.set(duaIndex, (sums.get(duaIndex) ?? 0) + score));
+  }
+  return sums;
 }
 
 /** Indexes `duas` and returns a function that lists the matches of a query, best first. */
 export function createDuaSearch<T extends DuaEntry>(
-  duas: readonly T[],
-  categories: readonly Category[],
+  duas: T[],
+  categories: Category[],
 ): (query: string) => T[] {
-  const texts = duas.map(dua =>
-    normalizeText(
-      [
-        dua.title,
-        dua.titleArabic,
-        dua.arabic,
-        dua.translit,
-        dua.translation,
-        ...dua.keywords,
-        categories.find(({ id }) => id === dua.category)?.name,
-      ].join(' '),
-    ),
-  );
+  const index = createSearchIndex(duas, categories);
+  const priors = getPriors(duas, categories);
+
   return query => {
-    const words = normalizeText(query.slice(0, MAX_QUERY_LENGTH)).match(/[\p{L}\d]+/gu);
-    return words
-      ? duas.filter((_, index) => words.every(word => texts[index]?.includes(word)))
-      : [];
+    const text = normalizeQuery(query);
+    if (splitWords(text).length === 0) {
+      return [];
+    }
+    const substringScores = scoreSubstring(text, index);
+    const scores = sumScores([
+      substringScores,
+      scoreTerms(parseQuery(text, index.vocabulary), findRecitedFragments(text, index), index),
+      scoreRecitation(text, index),
+      scoreSources(text, duas),
+    ]);
+    const minScore = Math.max(MIN_SCORE, MIN_SHARE_OF_BEST_SCORE * Math.max(...scores.values()));
+    const results: { dua: T; score: number }[] = [];
+    duas.forEach((dua, duaIndex) => {
+      const score = scores.get(duaIndex) ?? 0;
+      if (score >= minScore || substringScores.has(duaIndex)) {
+        results.push({ dua, score: score * (priors[duaIndex] ?? 1) });
+      }
+    });
+    return results.sort((first, second) => second.score - first.score).map(({ dua }) => dua);
   };
 }

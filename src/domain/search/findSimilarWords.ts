@@ -1,0 +1,109 @@
+import type { Vocabulary, VocabularyEntry } from './createVocabulary';
+import { isOneEditApart } from './isOneEditApart';
+import { keepMaximum } from './keepMaximum';
+import { listInflections } from './listInflections';
+import { getSoundKey } from './phoneticKeys';
+
+/** Similarity, from 0 to 1, of each kind of match. */
+export const SIMILARITY = {
+  exact: 1,
+  inflection: 0.9,
+  spelling: 0.85,
+  prefix: 0.8,
+  typo: 0.75,
+  distantTypo: 0.6,
+  /** A spelling variant or completion of a word that is itself in the vocabulary. */
+  alternative: 0.4,
+};
+
+const MIN_SPELLING_LENGTH = 3;
+const MIN_TYPO_LENGTH = 4;
+/** A shorter word is one arbitrary edit away from too many others. */
+const MIN_SUBSTITUTION_LENGTH = 5;
+const MIN_DISTANT_TYPO_LENGTH = 7;
+
+const LETTERS = Array.from('abcdefghijklmnopqrstuvwxyzابتثجحخدذرزسشصضطظعغفقكلمنهوي');
+
+function isTypo(typedWord: string, word: string): boolean {
+  return (
+    isOneEditApart(typedWord, word) &&
+    (typedWord.length >= MIN_SUBSTITUTION_LENGTH ||
+      Array.from(typedWord).every(letter => word.includes(letter)))
+  );
+}
+
+function listFirstLetterEdits(word: string): string[] {
+  const tail = word.slice(1);
+  const transposition = tail.charAt(0) + word.charAt(0) + tail.slice(1);
+  return [tail, transposition, ...LETTERS.flatMap(letter => [letter + tail, letter + word])];
+}
+
+function findCompletions(word: string, vocabulary: Vocabulary): string[] {
+  return (/^[a-z0-9]/.test(word) ? [word] : [word, `ال${word}`]).flatMap(prefix =>
+    (vocabulary.entriesByInitial.get(getSoundKey(prefix).charAt(0)) ?? [])
+      .filter(entry => entry.word.startsWith(prefix))
+      .map(entry => entry.word),
+  );
+}
+
+function findTypos(word: string, entries: VocabularyEntry[], vocabulary: Vocabulary): string[] {
+  return [
+    ...entries.map(entry => entry.word),
+    ...listFirstLetterEdits(word).filter(edit => vocabulary.words.has(edit)),
+  ].filter(candidate => isTypo(word, candidate));
+}
+
+/** Finds a typo combined with a spelling variant, an inflection or an unfinished word. */
+function findDistantTypos(word: string, soundKey: string, entries: VocabularyEntry[]): string[] {
+  return entries
+    .filter(
+      entry =>
+        isOneEditApart(soundKey, entry.soundKey) ||
+        isOneEditApart(word, entry.word.slice(0, word.length)),
+    )
+    .map(entry => entry.word);
+}
+
+/**
+ * Maps the words of `vocabulary` that normalised `word` may stand for to their similarity.
+ * `isPartial` allows completions of a word that is in the vocabulary or has only two letters.
+ */
+export function findSimilarWords(
+  word: string,
+  vocabulary: Vocabulary,
+  isPartial: boolean,
+): Map<string, number> {
+  const similarities = new Map<string, number>();
+  function addWords(words: string[], similarity: number): void {
+    words.forEach(match => keepMaximum(similarities, match, similarity));
+  }
+
+  addWords(vocabulary.words.has(word) ? [word] : [], SIMILARITY.exact);
+  if (/^\d+$/.test(word)) {
+    return similarities;
+  }
+  const inflections = listInflections(word).filter(form => vocabulary.words.has(form));
+  addWords(inflections, SIMILARITY.inflection);
+
+  const isKnown = similarities.size > 0;
+  const soundKey = getSoundKey(word);
+  const entries = vocabulary.entriesByInitial.get(soundKey.charAt(0)) ?? [];
+  if (word.length >= MIN_SPELLING_LENGTH) {
+    const spellings = entries.filter(entry => entry.soundKey === soundKey).map(entry => entry.word);
+    addWords(spellings, isKnown ? SIMILARITY.alternative : SIMILARITY.spelling);
+  }
+  if (isPartial || (!isKnown && word.length >= MIN_TYPO_LENGTH)) {
+    addWords(
+      findCompletions(word, vocabulary),
+      isKnown ? SIMILARITY.alternative : SIMILARITY.prefix,
+    );
+  }
+  if (!isKnown && word.length >= MIN_TYPO_LENGTH) {
+    const similarity = similarities.size > 0 ? SIMILARITY.distantTypo : SIMILARITY.typo;
+    addWords(findTypos(word, entries, vocabulary), similarity);
+  }
+  if (similarities.size === 0 && word.length >= MIN_DISTANT_TYPO_LENGTH) {
+    addWords(findDistantTypos(word, soundKey, entries), SIMILARITY.distantTypo);
+  }
+  return similarities;
+}
