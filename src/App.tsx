@@ -1,6 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { LanguageProvider } from './components/app/LanguageProvider';
@@ -27,19 +25,15 @@ export function App({ services }: { services: Services }): ReactElement | null {
   }
   return (
     <RuntimeContext value={runtime}>
-      <GestureHandlerRootView style={styles.root}>
-        <SafeAreaProvider>
-          <ThemeProvider>
-            <LanguageProvider>
-              <ErrorBoundary>
-                <RootNavigator />
-              </ErrorBoundary>
-            </LanguageProvider>
-          </ThemeProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <LanguageProvider>
+            <ErrorBoundary>
+              <RootNavigator />
+            </ErrorBoundary>
+          </LanguageProvider>
+        </ThemeProvider>
+      </SafeAreaProvider>
     </RuntimeContext>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,4 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 
 jest.mock(

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { PanResponder, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, durationsMs, spacing, useReduceMotion } from '../../theme';
@@ -32,35 +31,30 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
     offset.set(withTiming(0, { duration }));
   }, [offset, duration]);
 
-  function leaveRoute(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
+  const closeSheet = useCallback(() => {
+    function leaveRoute(): void {
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }
-  }
-
-  function closeSheet(): void {
     if (reduceMotion) {
       leaveRoute();
     } else {
       offset.set(withTiming(height, { duration }, () => scheduleOnRN(leaveRoute)));
     }
-  }
+  }, [navigation, reduceMotion, offset, height, duration]);
 
-  const dragGesture = usePanGesture({
-    activeOffsetY: spacing.sm,
-    onUpdate: event => {
-      'worklet';
-      offset.set(Math.max(event.translationY, 0));
-    },
-    onDeactivate: () => {
-      'worklet';
-      if (offset.get() > DISMISS_DISTANCE) {
-        scheduleOnRN(closeSheet);
-      } else {
-        offset.set(withTiming(0, { duration }));
-      }
-    },
-  });
+  const { panHandlers } = useMemo(() => {
+    const restorePosition = (): void => offset.set(withTiming(0, { duration }));
+    return PanResponder.create({
+      onStartShouldSetPanResponder: () => true,
+      onPanResponderMove: (_, { dy }) => offset.set(Math.max(dy, 0)),
+      onPanResponderRelease: (_, { dy }) =>
+        dy > DISMISS_DISTANCE ? closeSheet() : restorePosition(),
+      onPanResponderTerminate: restorePosition,
+    });
+  }, [offset, duration, closeSheet]);
+
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -70,24 +64,22 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
         <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <Animated.View testID="sheet-panel" style={[styles.panel, panelStyle]}>
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.header}>
-            <View style={styles.handle} />
-            <View style={styles.titleRow}>
-              <View style={styles.titles}>
-                <Text role="heading" variant="heading">
-                  {title}
+        <View {...panHandlers} style={styles.header}>
+          <View style={styles.handle} />
+          <View style={styles.titleRow}>
+            <View style={styles.titles}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="secondary" color="textSecondary">
+                  {subtitle}
                 </Text>
-                {subtitle ? (
-                  <Text variant="secondary" color="textSecondary">
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </View>
-              <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
+              ) : null}
             </View>
+            <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
           </View>
-        </GestureDetector>
+        </View>
         <ScrollBody>{children}</ScrollBody>
       </Animated.View>
     </View>
@@ -103,7 +95,12 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: 28,
     backgroundColor: colors.background,
   },
-  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  header: {
+    userSelect: 'none',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   handle: {
     width: 40,
     height: 5,
