@@ -29,6 +29,11 @@ export function isKnownTimeZone(tz: TimeZone): boolean {
   return findUtcOffsetMinutes(0, tz) !== null;
 }
 
+/** A zone name such as `GMT+05:30`, for an offset in minutes east of UTC. */
+export function toFixedOffsetZone(offsetMinutes: number): TimeZone {
+  return `GMT${moment.utc().utcOffset(offsetMinutes).format('Z')}`;
+}
+
 /** Minutes east of UTC. Throws a RangeError if `tz` is unknown. */
 export function getUtcOffsetMinutes(instant: Instant, tz: TimeZone): number {
   const offsetMinutes = findUtcOffsetMinutes(instant, tz);
