@@ -6,12 +6,15 @@ import { planNotifications } from './planNotifications';
 /** A reminder older than this, as after a jump of the clock, is no longer true. */
 const MAX_BANNER_DELAY_MS = 2 * MINUTE_MS;
 
-/** Queues a banner for each reminder that fell due in the interval (`previousNow`, `now`]. */
+/**
+ * Shows a banner for each reminder that fell due in the interval (`previousNow`, `now`], and
+ * removes earlier ones, whose "in 10 minutes" is no longer true.
+ */
 export function queueDueBanners(runtime: Runtime, previousNow: Instant, now: Instant): void {
   const dueBanners = planNotifications(runtime, Math.max(previousNow, now - MAX_BANNER_DELAY_MS))
     .map(({ notification }) => notification)
     .filter(notification => notification.fireAt <= now);
-  if (dueBanners.length > 0) {
+  if (dueBanners.length > 0 || runtime.session.banners.getState().queue.length > 0) {
     runtime.session.banners.setState({ queue: dueBanners });
   }
 }
