@@ -6,8 +6,9 @@ import { Icon, type IconName } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useServices } from '../hooks/useRuntime';
 import { TAB_BAR_HEIGHT, useBottomInset } from '../hooks/useTabBarClearance';
-import { createThemedStyles, radii, SCREEN_PADDING, shadows, spacing } from '../theme';
+import { createThemedStyles, radii, SCREEN_PADDING, shadows, spacing, useColors } from '../theme';
 import { TasbeehButton } from './TasbeehButton';
 import type { TabParamList } from './types';
 
@@ -21,43 +22,56 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
   const { t } = useTranslation();
   const styles = useStyles();
   const bottom = useBottomInset();
+  const { background } = useColors();
+  const { Gradient } = useServices().views;
   if (useIsKeyboardVisible()) {
     return null;
   }
   return (
-    <View style={[styles.bar, { bottom }]}>
-      <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParamList;
-          const label = t(`common.tabs.${name}`);
-          const isSelected = index === state.index;
-          const color = isSelected ? 'primary' : 'textSecondary';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              label={label}
-              aria-selected={isSelected}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-              onPress={() => {
-                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-                navigation.navigate(name);
-              }}
-            >
-              <Icon name={TAB_ICONS[name]} color={color} />
-              <Text variant="captionStrong" color={color} scale={1}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+    <>
+      <View style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT + spacing.lg }]}>
+        <View style={styles.fadeEdge}>
+          <Gradient colors={[`${background}00`, background]} orientation="vertical" />
+        </View>
+        <View style={styles.fadeBase} />
       </View>
-      <TasbeehButton onPress={() => navigation.navigate('Tasbeeh')} />
-    </View>
+      <View style={[styles.bar, { bottom }]}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map((route, index) => {
+            const name = route.name as keyof TabParamList;
+            const label = t(`common.tabs.${name}`);
+            const isSelected = index === state.index;
+            const color = isSelected ? 'primary' : 'textSecondary';
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                label={label}
+                aria-selected={isSelected}
+                style={[styles.tab, isSelected && styles.selectedTab]}
+                onPress={() => {
+                  navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                  navigation.navigate(name);
+                }}
+              >
+                <Icon name={TAB_ICONS[name]} color={color} />
+                <Text variant="captionStrong" color={color} scale={1}>
+                  {label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+        <TasbeehButton onPress={() => navigation.navigate('Tasbeeh')} />
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  fadeEdge: { height: 56 },
+  fadeBase: { flex: 1, backgroundColor: colors.background },
   bar: {
     position: 'absolute',
     left: SCREEN_PADDING,

@@ -16,7 +16,7 @@ const lightColors = {
   surface: '#FFFDF8',
   border: '#E7E6DB',
   /** The outline of an unselected control. */
-  outline: '#86938C',
+  outline: '#788780',
   text: '#1B2A25',
   textSecondary: '#586760',
   textArabic: '#1D3A33',
@@ -25,7 +25,7 @@ const lightColors = {
   primaryTint: '#E4F0E9',
   primaryFaint: '#A9CBBA',
   /** Gold for small marks, which need more contrast than a fill. */
-  goldMark: '#B48E2C',
+  goldMark: '#A67F1E',
   goldText: '#7A5F2A',
   goldTint: '#F8F0D5',
   danger: '#A13A2E',
@@ -43,7 +43,7 @@ const darkColors: Colors = {
   background: '#0C1714',
   surface: '#15231F',
   border: '#24352F',
-  outline: '#667A71',
+  outline: '#73887E',
   text: '#EEF1EA',
   textSecondary: '#9DB0A7',
   textArabic: '#F2ECDB',

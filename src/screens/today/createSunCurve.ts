@@ -2,10 +2,10 @@ import type { Coordinates } from '../../domain/location/types';
 import { calculateSolarAltitude } from '../../domain/prayer/calculateSolarAltitude';
 import type { PrayerDay } from '../../domain/prayer/types';
 import type { Instant } from '../../domain/time/types';
-import { DAY_MS } from '../../domain/time/units';
+import { HOUR_MS } from '../../domain/time/units';
 
 export interface CurvePoint {
-  /** 0 to 1 across the 24 hours around Dhuhr. */
+  /** 0 to 1 across the drawn hours. */
   x: number;
   /** 0 at the top to 1 at the bottom. */
   y: number;
@@ -19,24 +19,26 @@ export interface SunCurve {
 }
 
 const SEGMENT_COUNT = 48;
+const MARGIN_MS = 2.5 * HOUR_MS;
 
-/** The sun's true altitude over a day, scaled so that the horizon is always in view. */
+/** The sun's true altitude from before Fajr to after Isha, scaled so that the horizon is always in view. */
 export function createSunCurve(day: PrayerDay, coordinates: Coordinates): SunCurve {
-  const start = day.times.dhuhr - DAY_MS / 2;
+  const start = day.times.fajr - MARGIN_MS;
+  const duration = day.times.isha + MARGIN_MS - start;
   const instants = Array.from(
     { length: SEGMENT_COUNT + 1 },
-    (_, index) => start + (index * DAY_MS) / SEGMENT_COUNT,
+    (_, index) => start + (index * duration) / SEGMENT_COUNT,
   );
   // The sine of the altitude is a smooth wave even where the sun passes overhead.
   const getHeight = (instant: Instant): number =>
     Math.sin((calculateSolarAltitude(instant, coordinates) * Math.PI) / 180);
-  const extremes = [0, getHeight(start), getHeight(day.times.dhuhr), getHeight(start + DAY_MS)];
-  const top = Math.max(...extremes);
-  const range = top - Math.min(...extremes);
+  const heights = [0, ...instants.map(getHeight)];
+  const top = Math.max(...heights);
+  const range = top - Math.min(...heights);
 
   function getPoint(instant: Instant): CurvePoint {
-    const x = Math.min(Math.max((instant - start) / DAY_MS, 0), 1);
-    return { x, y: (top - getHeight(start + x * DAY_MS)) / range, instant };
+    const x = Math.min(Math.max((instant - start) / duration, 0), 1);
+    return { x, y: (top - getHeight(start + x * duration)) / range, instant };
   }
 
   return { samples: instants.map(getPoint), horizonY: top / range, getPoint };

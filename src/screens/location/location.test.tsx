@@ -1,0 +1,210 @@
+import { screen } from '@testing-library/react-native';
+import { sampleLocations } from '../../../test/fakes/sampleLocations';
+import { press, renderApp, settle, typeText } from '../../../test/renderApp';
+import { FIX_TIMEOUT_MS } from '../../tasks/readGpsLocation';
+
+const { london, dubai, cairo } = sampleLocations;
+const countPrayerRows = () => screen.queryAllByRole('checkbox').length;
+
+function renderWithoutLocation(changeSource = () => {}) {
+  return renderApp({ currentLocation: null, arrange: fakes => changeSource(fakes.locationSource) });
+}
+
+describe('without a location', () => {
+  test('Today asks for one', async () => {
+    await renderWithoutLocation();
+
+    expect(screen.getByText('Set location to see times')).toBeOnTheScreen();
+  });
+
+  test('Allow location shows the times under the nearest city', async () => {
+    await renderWithoutLocation();
+
+    await press('Allow location');
+
+    expect([screen.getByText('Manchester'), countPrayerRows()]).toEqual([expect.anything(), 5]);
+  });
+
+  test('a fix far from any city has a general label', async () => {
+    await renderWithoutLocation(source => (source.position = { lat: 50, lon: -30 }));
+
+    await press('Allow location');
+
+    expect(screen.getByText('Your location')).toBeOnTheScreen();
+  });
+
+  test('a geocoder that never answers does not hold back the times', async () => {
+    await renderApp({
+      currentLocation: null,
+      arrange: ({ geocoder }) => (geocoder.reverse = () => new Promise(() => {})),
+    });
+
+    await press('Allow location');
+    await settle(undefined, 3000);
+
+    expect(countPrayerRows()).toBe(5);
+  });
+
+  test('a refusal is explained', async () => {
+    await renderWithoutLocation(source => (source.permission.answer = 'requestable'));
+
+    await press('Allow location');
+
+    expect(screen.getByText(/^Location was not allowed/)).toBeOnTheScreen();
+  });
+
+  test('a permission granted in the system settings is used on return', async () => {
+    const app = await renderWithoutLocation(source => (source.permission.state = 'blocked'));
+    await press('Allow location');
+    await press('Open phone settings');
+
+    await app.reopenAfter(() => (app.services.locationSource.permission.state = 'granted'));
+
+    expect(countPrayerRows()).toBe(5);
+  });
+
+  test('a city chosen during a slow fix is not replaced by it', async () => {
+    const app = await renderWithoutLocation(source => (source.delayMs = 10_000));
+    await press('Allow location');
+    await press('Choose city');
+    await typeText('City name', 'cairo');
+    await press(/^Cairo, Egypt/);
+
+    await settle(undefined, 10_000);
+
+    expect(app.readRecord('currentLocation').label).toBe('Cairo');
+  });
+});
+
+describe('city search', () => {
+  const link = 'CitySearch?target=current';
+
+  test('says when nothing matches', async () => {
+    await renderApp({ link });
+
+    await typeText('City name', 'qqqq');
+
+    expect(screen.getByText('No city found')).toBeOnTheScreen();
+  });
+
+  test('tells namesakes apart', async () => {
+    await renderApp({ link });
+
+    await typeText('City name', 'springfield');
+
+    expect(screen.getByText('United States · Illinois')).toBeOnTheScreen();
+  });
+
+  test('a chosen city also becomes home when home is unset', async () => {
+    const app = await renderApp({ link });
+
+    await typeText('City name', ' ISTANBUL ');
+    await press(/^Istanbul/);
+
+    expect(app.readRecord('homeLocation')).toMatchObject({
+      label: 'Istanbul',
+      tz: 'Europe/Istanbul',
+    });
+  });
+
+  test('a chosen city leaves an existing home', async () => {
+    const app = await renderApp({ link, homeLocation: cairo });
+
+    await typeText('City name', 'sao paulo');
+    await press(/^São Paulo, Brazil$/);
+
+    expect(app.readRecord('homeLocation').label).toBe('Cairo');
+  });
+});
+
+test('the location sheet switches back to home', async () => {
+  const app = await renderApp({ homeLocation: cairo, link: 'LocationOptions?target=current' });
+
+  await press(/^Use home/);
+
+  expect(app.readRecord('currentLocation').label).toBe('Cairo');
+});
+
+describe('travel with a GPS location', () => {
+  async function flyToDubai(changeSource = () => {}) {
+    const app = await renderApp({
+      currentLocation: { ...london, source: 'gps', acceptedAt: Date.parse('2027-01-11T13:24:00Z') },
+    });
+    const { device, locationSource } = app.services;
+    await app.reopenAfter(() => {
+      device.timeZone = dubai.tz;
+      locationSource.permission.state = 'granted';
+      locationSource.position = dubai;
+      changeSource(locationSource);
+    });
+    return app;
+  }
+
+  test('shows the new city’s times on foreground', async () => {
+    await flyToDubai();
+
+    expect(screen.getByText('Dubai')).toBeOnTheScreen();
+  });
+
+  test('keeps the last label and hides the times while it waits', async () => {
+    await flyToDubai(source => (source.delayMs = 5000));
+
+    expect(screen.getAllByText(/^(London|Locating…)$/)).toHaveLength(2);
+    expect(countPrayerRows()).toBe(0);
+  });
+
+  test('ends the wait at the timeout with the last times under their name', async () => {
+    await flyToDubai(source => (source.delayMs = 10 * FIX_TIMEOUT_MS));
+
+    await settle(undefined, FIX_TIMEOUT_MS);
+
+    expect(screen.getByText('These are the times for London, in London time.')).toBeOnTheScreen();
+    expect(countPrayerRows()).toBe(5);
+  });
+
+  test('recovers with Try again', async () => {
+    const app = await flyToDubai(source => (source.position = null));
+    app.services.locationSource.position = dubai;
+
+    await press('Try again');
+
+    expect(screen.getByText('Dubai')).toBeOnTheScreen();
+  });
+
+  test('never prompts by itself', async () => {
+    const app = await flyToDubai(source => (source.permission.state = 'requestable'));
+
+    expect(app.services.locationSource.permission.promptCount).toBe(0);
+  });
+
+  test('ends the wait on a fresh fix that is still in the old zone', async () => {
+    await flyToDubai(source => (source.position = london));
+
+    expect(screen.getByText('Times are in London time, not your phone’s.')).toBeOnTheScreen();
+  });
+});
+
+describe('travel with a chosen city', () => {
+  async function changeZoneWhileOpen() {
+    const app = await renderApp({ currentLocation: london });
+    app.services.device.timeZone = dubai.tz;
+    await app.setNow('2027-01-11T13:24:01Z');
+    return app;
+  }
+
+  test('asks on the next tick whether to keep the city, with its times in view', async () => {
+    await changeZoneWhileOpen();
+
+    expect(screen.getByText('Keep London?')).toBeOnTheScreen();
+    expect(countPrayerRows()).toBe(5);
+  });
+
+  test('asks only once', async () => {
+    const app = await changeZoneWhileOpen();
+
+    await press('Keep city');
+    await app.restart();
+
+    expect(screen.queryByText('Keep London?')).toBeNull();
+  });
+});
