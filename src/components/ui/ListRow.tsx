@@ -8,7 +8,7 @@ import { Text } from './Text';
 import type { Tone } from './tones';
 import { Touchable } from './Touchable';
 
-export interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-checked' | 'aria-expanded'> {
   title: string;
   subtitle?: string;
   icon?: IconName;
