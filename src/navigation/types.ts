@@ -29,6 +29,7 @@ export type RootParamList = {
   ShareCard: { duaId: string };
   Saved: undefined;
   Names: undefined;
+  NamesProvenance: undefined;
 
   Program: { programId: ProgramId };
   Memorize: { duaId: string };

@@ -15,4 +15,16 @@ export const sources = {
     ibnsunni: 'عمل اليوم والليلة لابن السني',
   },
   grades: { sahih: 'صحيح', hasan: 'حسن', daif: 'ضعيف', quranic: 'قرآني' },
+  graders: {
+    'al-Albani': 'الألباني',
+    'al-Hakim': 'الحاكم',
+    'al-Dhahabi': 'الذهبي',
+    'al-Haythami': 'الهيثمي',
+    'al-Nawawi': 'النووي',
+    'Ibn Hajar': 'ابن حجر',
+    'Husayn Salim Asad': 'حسين سليم أسد',
+  },
+  gradedBy: 'بحكم {{grader}}',
+  alsoIn: 'وفي {{source}}',
+  context: 'ما ورد في مناسبته أو عدده',
 } as const;

@@ -1,4 +1,13 @@
 export const dua = {
+  save: 'Save',
+  memorize: 'Memorize',
+  citedCount_one: 'Say once',
+  citedCount_other: 'Say {{count}} times',
+  note: {
+    title: 'About this source',
+    review:
+      'The Arabic and its citation are machine-checked. The other text is written by an AI model and not reviewed by a scholar.',
+  },
   options: {
     title: 'Reading options',
     textSize: 'Text size',

@@ -1,1 +1,6 @@
-export const share = {} as const;
+export const share = {
+  title: 'Share card',
+  asImage: 'Share image',
+  asText: 'Share text',
+  failure: 'The dua could not be shared. Try again.',
+} as const;

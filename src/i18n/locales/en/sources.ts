@@ -15,4 +15,16 @@ export const sources = {
     ibnsunni: 'Ibn as-Sunni, ‘Amal al-Yawm',
   },
   grades: { sahih: 'Sahih', hasan: 'Hasan', daif: 'Da‘if (weak)', quranic: 'Qur’anic' },
+  graders: {
+    'al-Albani': 'al-Albani',
+    'al-Hakim': 'al-Hakim',
+    'al-Dhahabi': 'al-Dhahabi',
+    'al-Haythami': 'al-Haythami',
+    'al-Nawawi': 'al-Nawawi',
+    'Ibn Hajar': 'Ibn Hajar',
+    'Husayn Salim Asad': 'Husayn Salim Asad',
+  },
+  gradedBy: 'Graded by {{grader}}',
+  alsoIn: 'Also in {{source}}',
+  context: 'On its occasion or count',
 } as const;

@@ -1,0 +1,40 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import type { CategoryGroup } from '../../content/types';
+import { CategorySection } from './CategorySection';
+import { NamesCard } from './NamesCard';
+
+const GROUPS: CategoryGroup[] = ['daily', 'worship', 'occasions', 'general'];
+
+interface CategoryBrowserProps {
+  /** Shows that a search found nothing, in place of the entry to the 99 Names. */
+  hasNoMatch: boolean;
+}
+
+/** Memoised, so that a keystroke's own render skips the tiles. */
+export const CategoryBrowser = memo(function CategorySections({
+  hasNoMatch,
+}: CategoryBrowserProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody clears="tabBar" automaticallyAdjustKeyboardInsets keyboardDismissMode="on-drag">
+      {hasNoMatch ? (
+        <View aria-live="polite">
+          <EmptyState
+            icon="magnify"
+            title={t('library.search.noMatch.title')}
+            message={t('library.search.noMatch.message')}
+          />
+        </View>
+      ) : (
+        <NamesCard />
+      )}
+      {GROUPS.map(group => (
+        <CategorySection key={group} group={group} />
+      ))}
+    </ScrollBody>
+  );
+});

@@ -1,0 +1,39 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DuaList } from '../../components/dua/DuaList';
+import { DuaRow } from '../../components/dua/DuaRow';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import type { Dua } from '../../content/types';
+import { spacing } from '../../theme';
+import type { SearchResult } from './useDuaSearch';
+
+/** Memoised, so that a keystroke's own render skips the list. */
+export const SearchResults = memo(function SearchResultList({
+  query,
+  duas,
+}: SearchResult): ReactElement {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<Dua>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query]);
+  return (
+    <DuaList
+      ref={listRef}
+      clears="tabBar"
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      data={duas}
+      renderItem={({ item }) => <DuaRow dua={item} query={query} />}
+      ListHeaderComponent={
+        <View aria-live="polite" style={styles.count}>
+          <SectionTitle>{t('library.duaCount', { count: duas.length })}</SectionTitle>
+        </View>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({ count: { paddingBottom: spacing.md } });
