@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useBottomInset, useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { SCREEN_PADDING, spacing } from '../../theme';
@@ -6,6 +6,7 @@ import { SCREEN_PADDING, spacing } from '../../theme';
 interface ScrollBodyProps extends ScrollViewProps {
   /** What the end of the content must scroll clear of. */
   clears?: 'homeBar' | 'tabBar' | 'footer';
+  ref?: Ref<ScrollView>;
 }
 
 /** A screen's scrolling column of cards. */
