@@ -1,10 +1,11 @@
 import type { Location } from '../domain/location/types';
+import type { ProgramRun } from '../domain/programs/types';
 import type { ScheduledReminder } from '../domain/reminders/types';
 import type { Services } from '../services/Services';
 import { createRecordStore, type RecordStore } from './createRecordStore';
 import { currentLocationRecord, homeLocationRecord } from './records/locationRecords';
 import { prayedMarkRecord, type PrayedMark } from './records/prayedMarkRecord';
-import { programRunsRecord, type ProgramRun } from './records/programRunsRecord';
+import { programRunsRecord } from './records/programRunsRecord';
 import { progressRecord, type Progress } from './records/progressRecord';
 import { savedItemsRecord, type SavedItem } from './records/savedItemsRecord';
 import { scheduledRemindersRecord } from './records/scheduledRemindersRecord';

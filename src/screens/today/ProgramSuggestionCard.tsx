@@ -13,6 +13,7 @@ import {
 import { getClockTime } from '../../domain/time/zone';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { useLocale } from '../../hooks/useLocale';
+import { useRunDescription } from '../../hooks/useRunDescription';
 
 export function ProgramSuggestionCard({ day }: { day: PrayerDay | null }): ReactElement {
   const { t } = useTranslation();
@@ -23,13 +24,16 @@ export function ProgramSuggestionCard({ day }: { day: PrayerDay | null }): React
       ? suggestProgramByPrayerTimes(now, day)
       : suggestProgramByClock(getClockTime(now, timeZone)),
   );
+  const program = getProgram(programId);
+  const runDescription = useRunDescription(program);
+  const stepCount = t('programs.stepCount', { count: program.steps.length });
   return (
     <ListCard>
       <ListRow
         icon={PROGRAM_ICONS[programId]}
         tone="gold"
-        title={localize(getProgram(programId), 'title')}
-        subtitle={t('today.suggestion')}
+        title={localize(program, 'title')}
+        subtitle={runDescription ?? `${t('today.suggestion')} · ${stepCount}`}
         onPress={() => navigation.navigate('Program', { programId })}
       />
     </ListCard>

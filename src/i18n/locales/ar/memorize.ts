@@ -1,1 +1,26 @@
-export const memorize = {} as const;
+export const memorize = {
+  title: 'الحفظ والتسميع',
+  layers: { arabic: 'النص العربي', translit: 'النطق', translation: 'الترجمة' },
+  hiddenLayer: '{{layer}}، مخفي',
+  hideArabic: 'إخفاء النص',
+  hideHint: 'ثم سمّع لنفسك، وتحقق كلمة كلمة',
+  revealAll: 'إظهار الكل',
+  hideAgain: 'إخفاء الكل',
+  nextWord: 'الكلمة التالية',
+  wordPosition_zero: '{{revealedCount}} من {{count}} كلمة',
+  wordPosition_one: '{{revealedCount}} من كلمة واحدة',
+  wordPosition_two: '{{revealedCount}} من كلمتين',
+  wordPosition_few: '{{revealedCount}} من {{count}} كلمات',
+  wordPosition_many: '{{revealedCount}} من {{count}} كلمة',
+  wordPosition_other: '{{revealedCount}} من {{count}} كلمة',
+  target: 'الهدف: {{target}}',
+  targetName: 'عدد مرات التكرار',
+  targetMet: 'تم الهدف',
+  reset: 'تصفير التقدم',
+  resetDialog: {
+    title: 'بدء هذا الدعاء من جديد؟',
+    message: 'يعود التكرار إلى الصفر ويظهر النص كاملًا.',
+    confirm: 'البدء من جديد',
+  },
+  unavailable: { title: 'لم نجد هذا الدعاء', message: 'ارجع واختر دعاءً من المكتبة.' },
+} as const;

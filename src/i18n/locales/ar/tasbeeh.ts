@@ -1,1 +1,19 @@
-export const tasbeeh = {} as const;
+export const tasbeeh = {
+  subtitle: 'لا يُحفظ شيء هنا',
+  choices: 'الذكر',
+  free: { title: 'عدّ حر', message: 'لأي ذكر، بلا عدد محدد' },
+  citedCount_zero: '{{count}} مرة',
+  citedCount_one: 'مرة واحدة',
+  citedCount_two: 'مرتان',
+  citedCount_few: '{{count}} مرات',
+  citedCount_many: '{{count}} مرة',
+  citedCount_other: '{{count}} مرة',
+  counter: { label: 'العدّاد، {{value}}', ofTarget: 'من {{target}}', undo: 'تراجع' },
+  round: 'الدورة {{roundNumber}} · {{roundCount}} من {{target}}',
+  countHint: 'اضغط في أي مكان للعدّ',
+  targetMetHint: 'اكتمل العدد. اضغط لبدء دورة أخرى',
+  reset: 'تصفير العدّاد',
+  clearWarning: 'سيُمسح العدد الذي بلغته ({{value}}).',
+  resetDialog: { title: 'تصفير العدّاد؟', confirm: 'تصفير' },
+  changeDialog: { title: 'تغيير الذكر؟', confirm: 'تغيير' },
+} as const;

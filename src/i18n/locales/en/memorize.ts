@@ -1,1 +1,25 @@
-export const memorize = {} as const;
+export const memorize = {
+  title: 'Memorize',
+  layers: { arabic: 'Arabic', translit: 'Transliteration', translation: 'Translation' },
+  hiddenLayer: '{{layer}}, hidden',
+  hideArabic: 'Hide the Arabic',
+  hideHint: 'Then recite, and check word by word',
+  revealAll: 'Reveal all',
+  hideAgain: 'Hide again',
+  nextWord: 'Next word',
+  wordPosition_one: '{{revealedCount}} of {{count}} word',
+  wordPosition_other: '{{revealedCount}} of {{count}} words',
+  target: 'Target: {{target}}',
+  targetName: 'the repetition target',
+  targetMet: 'target met',
+  reset: 'Reset progress',
+  resetDialog: {
+    title: 'Start this dua again?',
+    message: 'The repetitions go back to zero and all the text is shown.',
+    confirm: 'Start again',
+  },
+  unavailable: {
+    title: 'This dua was not found',
+    message: 'Go back and choose one from the Library.',
+  },
+} as const;

@@ -1,1 +1,32 @@
-export const programs = {} as const;
+export const programs = {
+  title: 'Programs',
+  subtitle: 'Guided remembrance, at your own pace',
+  more: 'More sittings',
+  stepCount_one: '{{count}} step',
+  stepCount_other: '{{count}} steps',
+  duration_one: 'about {{count}} min',
+  duration_other: 'about {{count}} min',
+  continueFrom: 'Continue from step {{step}} of {{total}}',
+  completedAt: 'Completed at {{time}}',
+  introTitle: 'Before you begin',
+  noteTitle: 'About the selection and counts',
+  begin: 'Begin',
+  restart: 'Start again',
+  stepPosition: 'Step {{step}} of {{total}}',
+  repetitions_one: 'Say once',
+  repetitions_other: 'Say {{count}} times',
+  countHint: 'Tap to count',
+  showIntro: 'Back to the note',
+  previous: 'Previous step',
+  skip: 'Skip this step',
+  finish: 'Skip and finish',
+  completion: {
+    title: 'May Allah accept it',
+    message: 'You have reached the end of this sitting.',
+    undo: 'Back to the last step',
+  },
+  unavailable: {
+    title: 'This sitting was not found',
+    message: 'Go back and choose one from Programs.',
+  },
+} as const;

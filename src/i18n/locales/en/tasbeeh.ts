@@ -1,1 +1,15 @@
-export const tasbeeh = {} as const;
+export const tasbeeh = {
+  subtitle: 'Nothing here is saved',
+  choices: 'Dhikr',
+  free: { title: 'Free count', message: 'Any dhikr, with no target' },
+  citedCount_one: 'Once',
+  citedCount_other: '{{count}} times',
+  counter: { label: 'Count, {{value}}', ofTarget: 'of {{target}}', undo: 'Undo' },
+  round: 'Round {{roundNumber}} · {{roundCount}} of {{target}}',
+  countHint: 'Tap anywhere to count',
+  targetMetHint: 'Complete. Tap to begin another round',
+  reset: 'Reset the count',
+  clearWarning: 'Your count of {{value}} will be cleared.',
+  resetDialog: { title: 'Reset the count?', confirm: 'Reset' },
+  changeDialog: { title: 'Change the dhikr?', confirm: 'Change' },
+} as const;
