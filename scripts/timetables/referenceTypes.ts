@@ -57,3 +57,15 @@ export interface ReferenceMethods {
   }[];
   countries: Record<string, { method: MethodId; asr: AsrMethod }>;
 }
+
+export interface DeclinationPoint {
+  latitude: number;
+  longitude: number;
+  declination: number;
+}
+
+export interface QiblaReference {
+  declinationDate: string;
+  cities: (DeclinationPoint & { name: string; bearing: number })[];
+  wmmTestValues: (DeclinationPoint & { decimalYear: number; altitudeKm: number })[];
+}

@@ -3,11 +3,18 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { checkMethods } from './checkMethods';
+import { checkQibla } from './checkQibla';
 import { checkRamadan } from './checkRamadan';
 import { checkSolarEvents } from './checkSolarEvents';
 import { checkTimetable } from './checkTimetable';
 
-const REQUIRED_ENTRIES = ['timetables', 'solar-events.json', 'ramadan.json', 'methods.json'];
+const REQUIRED_ENTRIES = [
+  'timetables',
+  'solar-events.json',
+  'ramadan.json',
+  'methods.json',
+  'qibla.json',
+];
 const MAX_PRINTED_FAILURES = 10;
 
 function exitWithUsage(reason: string): never {
@@ -39,6 +46,7 @@ const results = [
   checkSolarEvents(readJson('solar-events.json')),
   checkRamadan(readJson('ramadan.json')),
   checkMethods(readJson('methods.json')),
+  ...checkQibla(readJson('qibla.json')),
 ];
 for (const { name, summary, failures } of results) {
   console.log(

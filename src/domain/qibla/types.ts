@@ -4,3 +4,9 @@ export interface HeadingSample {
   /** Estimated error in degrees; null while the sensor is uncalibrated. */
   accuracyDegrees: number | null;
 }
+
+export type Accuracy = 'good' | 'fair' | 'low';
+
+export type CompassReading =
+  | { status: 'calibrating' | 'unavailable' }
+  | { status: 'working'; magneticHeading: number; accuracy: Accuracy };
