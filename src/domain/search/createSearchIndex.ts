@@ -7,7 +7,7 @@ import { mapLines } from './mapLines';
 import { normalizeText, removeHyphens, splitWords } from './normalizeText';
 import { getSkeleton } from './phoneticKeys';
 
-/** A title, a keyword or a category name. */
+/** A part of a title, a keyword or a category name. */
 export interface Label {
   kind: 'title' | 'keyword' | 'category';
   /** For a category, in its listing order. */
@@ -29,6 +29,9 @@ export interface SearchIndex {
   skeletons: string[];
 }
 
+/** Separates the occasion, the description and the customary name in a title. */
+const TITLE_PART_SEPARATOR = /[:(]/;
+
 function normalizeLines(lines: string[]): string[] {
   return mapLines(
     lines.map(line => line.replaceAll('\n', ' ')),
@@ -36,36 +39,30 @@ function normalizeLines(lines: string[]): string[] {
   );
 }
 
-function indexLabels(
-  duas: DuaEntry[],
-  categories: Category[],
-  titleColumns: string[][],
-): Map<string, Label[]> {
+function indexLabels(duas: DuaEntry[], categories: Category[]): Map<string, Label[]> {
   const { stopWords } = getLexicon();
   const labelsByWord = new Map<string, Label[]>();
   function addLabel(kind: Label['kind'], text: string, duaIndexes: number[]): void {
     const label: Label = { kind, duaIndexes, wordCount: 0 };
     for (const word of splitWords(text)) {
-      if (!stopWords.has(word)) {
-        label.wordCount++;
-        appendToList(labelsByWord, word, label);
-      }
+      label.wordCount += stopWords.has(word) ? 0 : 1;
+      appendToList(labelsByWord, word, label);
     }
   }
 
-  for (const titles of titleColumns) {
-    titles.forEach((title, duaIndex) => addLabel('title', title, [duaIndex]));
+  function addDuaLabels(kind: Label['kind'], listTexts: (dua: DuaEntry) => string[]): void {
+    const duaIndexesByText = new Map<string, number[]>();
+    duas.forEach((dua, duaIndex) =>
+      listTexts(dua).forEach(text => appendToList(duaIndexesByText, text, duaIndex)),
+    );
+    const texts = mapLines([...duaIndexesByText.keys()], normalizeText);
+    [...duaIndexesByText.values()].forEach((duaIndexes, position) =>
+      addLabel(kind, texts[position] ?? '', duaIndexes),
+    );
   }
 
-  const duaIndexesByKeyword = new Map<string, number[]>();
-  duas.forEach((dua, duaIndex) =>
-    dua.keywords.forEach(keyword => appendToList(duaIndexesByKeyword, keyword, duaIndex)),
-  );
-  const keywords = mapLines([...duaIndexesByKeyword.keys()], normalizeText);
-  [...duaIndexesByKeyword.values()].forEach((duaIndexes, keywordIndex) =>
-    addLabel('keyword', keywords[keywordIndex] ?? '', duaIndexes),
-  );
-
+  addDuaLabels('title', dua => `${dua.title}:${dua.titleArabic}`.split(TITLE_PART_SEPARATOR));
+  addDuaLabels('keyword', dua => dua.keywords);
   const indexesByDua = new Map(duas.map((dua, duaIndex) => [dua, duaIndex]));
   for (const category of categories) {
     const duaIndexes = selectCategoryDuas(duas, category).map(dua => indexesByDua.get(dua) ?? 0);
@@ -80,9 +77,7 @@ function indexTexts(columns: string[][]): Map<string, number[]> {
   const duaIndexesByWord = new Map<string, number[]>();
   for (const texts of columns) {
     texts.forEach((text, duaIndex) => {
-      for (const word of new Set(splitWords(text))) {
-        appendToList(duaIndexesByWord, word, duaIndex);
-      }
+      new Set(splitWords(text)).forEach(word => appendToList(duaIndexesByWord, word, duaIndex));
     });
   }
   return duaIndexesByWord;
@@ -96,7 +91,7 @@ export function createSearchIndex(duas: DuaEntry[], categories: Category[]): Sea
   const translations = normalizeLines(duas.map(dua => dua.translation));
   const columns = [titles, arabicTitles, arabicTexts, translits, translations];
 
-  const labelsByWord = indexLabels(duas, categories, [titles, arabicTitles]);
+  const labelsByWord = indexLabels(duas, categories);
   const duaIndexesByWord = indexTexts([arabicTexts, translits, translations]);
   const words = [
     ...labelsByWord.keys(),

@@ -9,18 +9,32 @@ export interface VocabularyEntry {
 
 export interface Vocabulary {
   words: ReadonlySet<string>;
-  /** Keyed by the first letter of `soundKey`. */
-  entriesByInitial: ReadonlyMap<string, VocabularyEntry[]>;
+  /** Lists the words whose first letter can sound like that of `word`. */
+  getEntries: (word: string) => VocabularyEntry[];
 }
 
-/** Prepares normalised `words` for `findSimilarWords`. */
+/** First letters that `getSoundKey` can merge. "t" is with "s" because of "th". */
+const INITIAL_GROUPS = ['dz', 'st', 'kq', 'eiy', 'ouvw', 'ذزضظ', 'ثسص', 'اء'];
+
+/** Prepares normalised `words` for `findSimilarWords`. Sound keys are derived on first use. */
 export function createVocabulary(words: ReadonlySet<string>): Vocabulary {
-  const wordList = [...words];
-  const soundKeys = mapLines(wordList, getSoundKey);
-  const entriesByInitial = new Map<string, VocabularyEntry[]>();
-  wordList.forEach((word, index) => {
-    const soundKey = soundKeys[index] ?? '';
-    appendToList(entriesByInitial, soundKey.charAt(0), { word, soundKey });
-  });
-  return { words, entriesByInitial };
+  const wordsByInitial = new Map<string, string[]>();
+  words.forEach(word => appendToList(wordsByInitial, word.charAt(0), word));
+  const entriesByGroup = new Map<string, VocabularyEntry[]>();
+
+  function createEntries(group: string): VocabularyEntry[] {
+    const groupWords = Array.from(group).flatMap(initial => wordsByInitial.get(initial) ?? []);
+    const soundKeys = mapLines(groupWords, getSoundKey);
+    return groupWords.map((word, index) => ({ word, soundKey: soundKeys[index] ?? '' }));
+  }
+
+  function getEntries(word: string): VocabularyEntry[] {
+    const initial = word.charAt(0);
+    const group = INITIAL_GROUPS.find(letters => letters.includes(initial)) ?? initial;
+    const entries = entriesByGroup.get(group) ?? createEntries(group);
+    entriesByGroup.set(group, entries);
+    return entries;
+  }
+
+  return { words, getEntries };
 }

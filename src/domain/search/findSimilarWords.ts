@@ -21,6 +21,8 @@ const MIN_TYPO_LENGTH = 4;
 /** A shorter word is one arbitrary edit away from too many others. */
 const MIN_SUBSTITUTION_LENGTH = 5;
 const MIN_DISTANT_TYPO_LENGTH = 7;
+/** Bounds the cost of a word that has many corrections. */
+const MAX_INFLECTED_WORD_COUNT = 2;
 
 const LETTERS = Array.from('abcdefghijklmnopqrstuvwxyzابتثجحخدذرزسشصضطظعغفقكلمنهوي');
 
@@ -40,7 +42,8 @@ function listFirstLetterEdits(word: string): string[] {
 
 function findCompletions(word: string, vocabulary: Vocabulary): string[] {
   return (/^[a-z0-9]/.test(word) ? [word] : [word, `ال${word}`]).flatMap(prefix =>
-    (vocabulary.entriesByInitial.get(getSoundKey(prefix).charAt(0)) ?? [])
+    vocabulary
+      .getEntries(prefix)
       .filter(entry => entry.word.startsWith(prefix))
       .map(entry => entry.word),
   );
@@ -48,7 +51,9 @@ function findCompletions(word: string, vocabulary: Vocabulary): string[] {
 
 function findTypos(word: string, entries: VocabularyEntry[], vocabulary: Vocabulary): string[] {
   return [
-    ...entries.map(entry => entry.word),
+    ...entries
+      .filter(entry => Math.abs(entry.word.length - word.length) <= 1)
+      .map(entry => entry.word),
     ...listFirstLetterEdits(word).filter(edit => vocabulary.words.has(edit)),
   ].filter(candidate => isTypo(word, candidate));
 }
@@ -78,29 +83,45 @@ export function findSimilarWords(
     words.forEach(match => keepMaximum(similarities, match, similarity));
   }
 
-  addWords(vocabulary.words.has(word) ? [word] : [], SIMILARITY.exact);
+  function addWithInflections(words: string[], similarity: number): void {
+    addWords(words, similarity);
+    const forms = words.slice(0, MAX_INFLECTED_WORD_COUNT).flatMap(listInflections);
+    addWords(
+      forms.filter(form => vocabulary.words.has(form)),
+      similarity * SIMILARITY.inflection,
+    );
+  }
+
+  const isExact = vocabulary.words.has(word);
+  addWords(isExact ? [word] : [], SIMILARITY.exact);
   if (/^\d+$/.test(word)) {
     return similarities;
   }
-  const inflections = listInflections(word).filter(form => vocabulary.words.has(form));
-  addWords(inflections, SIMILARITY.inflection);
+  addWords(
+    listInflections(word).filter(form => vocabulary.words.has(form)),
+    SIMILARITY.inflection,
+  );
 
   const isKnown = similarities.size > 0;
   const soundKey = getSoundKey(word);
-  const entries = vocabulary.entriesByInitial.get(soundKey.charAt(0)) ?? [];
+  const entries = vocabulary.getEntries(word);
   if (word.length >= MIN_SPELLING_LENGTH) {
     const spellings = entries.filter(entry => entry.soundKey === soundKey).map(entry => entry.word);
-    addWords(spellings, isKnown ? SIMILARITY.alternative : SIMILARITY.spelling);
+    if (isExact) {
+      addWords(spellings, SIMILARITY.alternative);
+    } else {
+      addWithInflections(spellings, SIMILARITY.spelling);
+    }
   }
   if (isPartial || (!isKnown && word.length >= MIN_TYPO_LENGTH)) {
     addWords(
       findCompletions(word, vocabulary),
-      isKnown ? SIMILARITY.alternative : SIMILARITY.prefix,
+      isExact ? SIMILARITY.alternative : SIMILARITY.prefix,
     );
   }
-  if (!isKnown && word.length >= MIN_TYPO_LENGTH) {
+  if (!isExact && word.length >= MIN_TYPO_LENGTH) {
     const similarity = similarities.size > 0 ? SIMILARITY.distantTypo : SIMILARITY.typo;
-    addWords(findTypos(word, entries, vocabulary), similarity);
+    addWithInflections(findTypos(word, entries, vocabulary), similarity);
   }
   if (similarities.size === 0 && word.length >= MIN_DISTANT_TYPO_LENGTH) {
     addWords(findDistantTypos(word, soundKey, entries), SIMILARITY.distantTypo);

@@ -17,7 +17,7 @@ export interface Term {
 /** Bounds the cost of a pasted passage, which the phrase matches find in full. */
 const MAX_TERM_COUNT = 10;
 const MIN_COMPOUND_PART_LENGTH = 3;
-const MIN_PARTIAL_TERM_LENGTH = 3;
+const MIN_CONTENT_WORD_LENGTH = 3;
 const SYNONYM_FACTOR = 0.85;
 
 /** Returns the normalised first `MAX_QUERY_LENGTH` characters of `query`, on one line. */
@@ -25,8 +25,8 @@ export function normalizeQuery(query: string): string {
   return normalizeText(query.slice(0, MAX_QUERY_LENGTH).replace(/\s+/g, ' ')).trim();
 }
 
-/** Splits two words typed without a space. Returns `[word]` if there is no such split. */
-function splitCompound(word: string, vocabulary: Vocabulary): string[] {
+/** Splits two words typed without a space. */
+function splitCompound(word: string, vocabulary: Vocabulary): string[] | undefined {
   const { stopWords } = getLexicon();
   for (let end = word.length - MIN_COMPOUND_PART_LENGTH; end >= MIN_COMPOUND_PART_LENGTH; end--) {
     const parts = [word.slice(0, end), word.slice(end)];
@@ -34,54 +34,77 @@ function splitCompound(word: string, vocabulary: Vocabulary): string[] {
       return parts.filter(part => !stopWords.has(part));
     }
   }
-  return [word];
+  return undefined;
 }
 
-function addSynonyms(matches: Map<string, number>): void {
+function addSynonyms(matches: Map<string, number>): Map<string, number> {
   const { synonyms } = getLexicon();
-  for (const [word, similarity] of [...matches]) {
+  const expandedMatches = new Map(matches);
+  matches.forEach((similarity, word) =>
     synonyms
       .get(word)
-      ?.forEach(target => keepMaximum(matches, target, similarity * SYNONYM_FACTOR));
-  }
+      ?.forEach(target => keepMaximum(expandedMatches, target, similarity * SYNONYM_FACTOR)),
+  );
+  return expandedMatches;
+}
+
+function getBestSimilarity(matches: Map<string, number>): number {
+  return Math.max(0, ...matches.values());
+}
+
+/** A misspelt or translated modifier or stop word is also a modifier. */
+function isModifier(word: string, matches: Map<string, number>): boolean {
+  const { modifiers, stopWords, synonyms } = getLexicon();
+  const bestSimilarity = getBestSimilarity(matches);
+  const bestWords = [...matches.keys()].filter(match => matches.get(match) === bestSimilarity);
+  const meanings = bestWords.flatMap(match => synonyms.get(match) ?? match);
+  return (
+    word.length < MIN_CONTENT_WORD_LENGTH ||
+    modifiers.has(word) ||
+    (meanings.length > 0 &&
+      meanings.every(meaning => modifiers.has(meaning) || stopWords.has(meaning)))
+  );
+}
+
+function createTerm(word: string, wordIndex: number, matches: Map<string, number>): Term {
+  return { wordIndex, matches: addSynonyms(matches), isModifier: isModifier(word, matches) };
 }
 
 function createTerms(words: string[], wordIndex: number, vocabulary: Vocabulary): Term[] {
-  const { modifiers, synonyms } = getLexicon();
   const word = words[wordIndex] ?? '';
-  const isLast = wordIndex === words.length - 1;
-  const matches = findSimilarWords(word, vocabulary, isLast);
-  for (const compound of [
-    (words[wordIndex - 1] ?? '') + word,
-    word + (words[wordIndex + 1] ?? ''),
-  ]) {
-    if (vocabulary.words.has(compound)) {
-      keepMaximum(matches, compound, SIMILARITY.exact);
-    }
+  const matches = findSimilarWords(word, vocabulary, wordIndex === words.length - 1);
+  const compounds = [(words[wordIndex - 1] ?? '') + word, word + (words[wordIndex + 1] ?? '')];
+  for (const compound of compounds.filter(candidate => vocabulary.words.has(candidate))) {
+    matches.set(compound, SIMILARITY.exact);
   }
-
-  const isUnknown = ![...matches.values()].some(similarity => similarity >= SIMILARITY.typo);
-  const parts = isUnknown ? splitCompound(word, vocabulary) : [word];
-  return parts.map(part => {
-    const partMatches = part === word ? matches : findSimilarWords(part, vocabulary, false);
-    addSynonyms(partMatches);
-    const isModifier =
-      [part, ...(synonyms.get(part) ?? [])].some(meaning => modifiers.has(meaning)) ||
-      part.length < MIN_PARTIAL_TERM_LENGTH;
-    return { wordIndex, matches: partMatches, isModifier };
-  });
+  const parts = getBestSimilarity(matches) < SIMILARITY.typo && splitCompound(word, vocabulary);
+  return parts
+    ? parts.map(part => createTerm(part, wordIndex, findSimilarWords(part, vocabulary, false)))
+    : [createTerm(word, wordIndex, matches)];
 }
 
-/** Resolves the words of `normalizedQuery` against `vocabulary`. A lone stop word is a prefix. */
+/** Among mostly unknown words, a word that is one edit from a known one is a coincidence. */
+function isNonsense(terms: Term[]): boolean {
+  return (
+    terms.filter(term => term.matches.size === 0).length > terms.length / 2 &&
+    terms.every(term => getBestSimilarity(term.matches) <= SIMILARITY.typo)
+  );
+}
+
+/**
+ * Resolves the words of `normalizedQuery` against `vocabulary`. If all are stop words, the last one
+ * is kept, because it may be the start of another word.
+ */
 export function parseQuery(normalizedQuery: string, vocabulary: Vocabulary): Term[] {
   const { stopWords } = getLexicon();
   const words = splitWords(normalizedQuery);
-  return words
-    .map((_, wordIndex) => wordIndex)
-    .filter(wordIndex => {
-      const word = words[wordIndex] ?? '';
-      return words.length === 1 || (!stopWords.has(word) && words.indexOf(word) === wordIndex);
-    })
-    .slice(0, MAX_TERM_COUNT)
-    .flatMap(wordIndex => createTerms(words, wordIndex, vocabulary));
+  const contentIndexes = words.flatMap((word, wordIndex) =>
+    !stopWords.has(word) && words.indexOf(word) === wordIndex ? [wordIndex] : [],
+  );
+  const wordIndexes =
+    contentIndexes.length > 0
+      ? contentIndexes.slice(0, MAX_TERM_COUNT)
+      : [...words.keys()].slice(-1);
+  const terms = wordIndexes.flatMap(wordIndex => createTerms(words, wordIndex, vocabulary));
+  return isNonsense(terms) ? terms.map(term => ({ ...term, matches: new Map() })) : terms;
 }

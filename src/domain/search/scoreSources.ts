@@ -1,6 +1,7 @@
 import type { DuaEntry, SourceCollection, SourceRef } from '../../content/types';
+import { replaceSurahName } from './replaceSurahName';
 
-/** Matches the name of a collection in a normalised query. A longer name precedes its prefix. */
+/** Matches the name of a collection in a normalised query. The first match wins. */
 const COLLECTION_PATTERNS: Record<SourceCollection, RegExp> = {
   bukhari: /b[uo]kh?aa?r[ie]|بخاري/,
   muslim: /muslim|مسلم/,
@@ -70,7 +71,7 @@ function parseSourceQuery(query: string): SourceQuery | undefined {
 /** Scores each dua that cites the source that the query names: "bukhari 6312", "2:255". */
 export function scoreSources(normalizedQuery: string, duas: DuaEntry[]): Map<number, number> {
   const scores = new Map<number, number>();
-  const source = parseSourceQuery(normalizedQuery);
+  const source = parseSourceQuery(replaceSurahName(normalizedQuery));
   if (source) {
     duas.forEach((dua, duaIndex) => {
       if (dua.sourceRefs.some(source.isMatch)) {

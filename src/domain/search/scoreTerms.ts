@@ -11,7 +11,8 @@ const REPETITION_WEIGHT = 0.08;
 const MAX_REPETITION = 3;
 /** Weight of a label that contains the whole query. */
 const PHRASE_WEIGHT = 0.5;
-const MODIFIER_FACTOR = 0.6;
+const QUOTATION_TERM_COUNT = 4;
+const MODIFIER_FACTOR = 0.7;
 /** Weight of a term that matches nothing, so that it lowers every score. */
 const UNMATCHED_TERM_WEIGHT = 1;
 
@@ -72,7 +73,7 @@ function matchLabels(termMatches: TermMatch[], totalWeight: number): Map<Label, 
 }
 
 function getCompleteness(label: Label, labelMatch: LabelMatch | undefined): number {
-  const labelCoverage = Math.min(1, (labelMatch?.termCount ?? 0) / label.wordCount);
+  const labelCoverage = Math.min(1, (labelMatch?.termCount ?? 0) / Math.max(1, label.wordCount));
   return PARTIAL_LABEL_FACTOR + (1 - PARTIAL_LABEL_FACTOR) * labelCoverage;
 }
 
@@ -111,6 +112,22 @@ function scoreBestLabels(labelMatches: Map<Label, LabelMatch>): Map<number, numb
   return scores;
 }
 
+/** Rewards the duas whose texts have most words of a long query, which is likely a quotation. */
+function addQuotationScores(
+  scores: Map<number, number>,
+  termMatches: TermMatch[],
+  totalWeight: number,
+): void {
+  const lengthFactor = Math.min(1, (termMatches.length - 1) / (QUOTATION_TERM_COUNT - 1));
+  scores.forEach((score, duaIndex) => {
+    let coverage = 0;
+    for (const { similaritiesByDua, weight } of termMatches) {
+      coverage += ((similaritiesByDua.get(duaIndex) ?? 0) * weight) / totalWeight;
+    }
+    scores.set(duaIndex, score + PHRASE_WEIGHT * lengthFactor * coverage ** 3);
+  });
+}
+
 /**
  * Maps the index of each dua that matches `terms` to a score: about 1.5 if a label equals the
  * query, and 0.4 if only the texts have its words. `recitingDuaIndexes[wordIndex]` lists the duas
@@ -142,5 +159,6 @@ export function scoreTerms(
       }
     });
   }
+  addQuotationScores(scores, termMatches, totalWeight);
   return scores;
 }
