@@ -12,6 +12,8 @@ module.exports = mergeConfig(getDefaultConfig(path.resolve(__dirname, '..')), {
   transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },
   resolver: {
     platforms: ['web'],
+    // Metro's watcher exits if a directory is removed while it is being scanned.
+    blockList: [/[/\\]test-results([/\\]|$)/],
     resolveRequest: (context, moduleName, platform) =>
       context.resolveRequest(
         { ...context, ...WEB_RESOLUTION },

@@ -13,10 +13,18 @@ import { ListCard } from '../ui/ListCard';
 import { RadioRow } from '../ui/RadioRow';
 
 function describeMethod(t: TFunction, methodId: MethodId): string {
-  const { fajrAngle: fajr, ishaAngle, ishaIntervalMinutes } = getMethod(methodId);
-  return ishaAngle === undefined
-    ? t('prayer.methodInterval', { fajr, minutes: String(ishaIntervalMinutes) })
-    : t('prayer.methodAngles', { fajr, isha: ishaAngle });
+  const method = getMethod(methodId);
+  const fajr = method.fajrAngle;
+  if (method.ishaAngle !== undefined) {
+    return t('prayer.methodAngles', { fajr, isha: method.ishaAngle });
+  }
+  const description = t('prayer.methodInterval', {
+    fajr,
+    minutes: String(method.ishaIntervalMinutes),
+  });
+  return method.ramadanIshaIntervalMinutes
+    ? t('prayer.ramadanInterval', { description, minutes: method.ramadanIshaIntervalMinutes })
+    : description;
 }
 
 /** Every method. The one in use and the one that is customary in the user's country come first. */

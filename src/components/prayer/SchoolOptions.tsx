@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { SCHOOLS, type School } from '../../domain/prayer/types';
 import { useLocale } from '../../hooks/useLocale';
+import { createThemedStyles, spacing } from '../../theme';
 import { ArabicText } from '../ui/ArabicText';
-import { ListCard } from '../ui/ListCard';
+import { Card } from '../ui/Card';
 import { RadioRow } from '../ui/RadioRow';
 
 interface SchoolOptionsProps {
@@ -20,24 +22,31 @@ const ARABIC_NAMES: Record<School, string> = {
 
 export function SchoolOptions({ selectedSchool, onSelect }: SchoolOptionsProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { isRtl } = useLocale();
   return (
-    <ListCard role="radiogroup">
+    <View role="radiogroup" style={styles.options}>
       {SCHOOLS.map(school => (
-        <RadioRow
-          key={school}
-          title={t(`prayer.schools.${school}`)}
-          isSelected={school === selectedSchool}
-          onSelect={() => onSelect(school)}
-          trailing={
-            isRtl ? null : (
-              <ArabicText size={22} scale={1}>
-                {ARABIC_NAMES[school]}
-              </ArabicText>
-            )
-          }
-        />
+        <Card key={school} isPadded={false} style={school === selectedSchool && styles.selected}>
+          <RadioRow
+            title={t(`prayer.schools.${school}`)}
+            isSelected={school === selectedSchool}
+            onSelect={() => onSelect(school)}
+            trailing={
+              isRtl ? null : (
+                <ArabicText size={22} scale={1}>
+                  {ARABIC_NAMES[school]}
+                </ArabicText>
+              )
+            }
+          />
+        </Card>
       ))}
-    </ListCard>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  options: { gap: spacing.md },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+}));

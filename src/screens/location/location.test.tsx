@@ -171,6 +171,24 @@ describe('travel with a GPS location', () => {
     expect(screen.getByText('Dubai')).toBeOnTheScreen();
   });
 
+  test('does not wait for ever when daylight saving makes the offsets differ', async () => {
+    const phoenix = {
+      ...london,
+      tz: 'America/Phoenix',
+      deviceTz: 'America/Phoenix',
+      source: 'gps',
+    };
+    const app = await renderApp({
+      now: '2027-03-14T08:59:00Z',
+      timeZone: 'America/Denver',
+      currentLocation: { ...phoenix, acceptedAt: Date.parse('2027-03-14T08:59:00Z') },
+    });
+
+    await app.setNow('2027-03-14T09:00:00Z');
+
+    expect(screen.getByText('Your new position was not found')).toBeOnTheScreen();
+  });
+
   test('never prompts by itself', async () => {
     const app = await flyToDubai(source => (source.permission.state = 'requestable'));
 

@@ -67,7 +67,9 @@ test('the method list marks the one that is customary in the phone’s country',
 
   await press('Skip');
 
-  expect(screen.getByRole('radio', { name: /^JAKIM.*Customary in Malaysia/ })).not.toBeChecked();
+  expect(
+    screen.getByRole('radio', { name: /^JAKIM.*Malaysia: the customary method/ }),
+  ).not.toBeChecked();
 });
 
 test('allowing location leads to Today’s times', async () => {

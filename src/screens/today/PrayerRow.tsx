@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RakahDiamonds } from '../../components/prayer/RakahDiamonds';
 import { CheckCircle } from '../../components/ui/CheckCircle';
 import { IconButton } from '../../components/ui/IconButton';
@@ -16,7 +16,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useSchool } from '../../hooks/useSchool';
 import { formatPrayerName } from '../../i18n/formatPrayerName';
 import { setPrayedMark } from '../../tasks/prayedMarks';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useTextScales } from '../../theme';
 import { RowTime, type DisplayedTime } from './RowTime';
 
 interface PrayerRowProps {
@@ -25,6 +25,9 @@ interface PrayerRowProps {
   time: DisplayedTime;
   isNext: boolean;
 }
+
+/** In a narrower window the time moves up beside the name, leaving the diamonds a full line. */
+const MIN_WIDE_WIDTH = 375;
 
 export function PrayerRow({ prayer, localDate, time, isNext }: PrayerRowProps): ReactElement {
   const { t } = useTranslation();
@@ -39,6 +42,8 @@ export function PrayerRow({ prayer, localDate, time, isNext }: PrayerRowProps): 
   );
   const name = formatPrayerName(t, prayer, localDate);
   const color = isNext ? 'primary' : 'text';
+  const isNarrow = useWindowDimensions().width / useTextScales().interfaceScale < MIN_WIDE_WIDTH;
+  const rowTime = <RowTime time={time} variant="subheading" color={color} />;
   const spokenParts = [
     name,
     time.text,
@@ -66,16 +71,19 @@ export function PrayerRow({ prayer, localDate, time, isNext }: PrayerRowProps): 
       >
         <CheckCircle isChecked={isPrayed} />
         <View style={styles.nameColumn}>
-          <Text variant="bodyStrong" color={color}>
-            {name}
-          </Text>
+          <View style={styles.nameRow}>
+            <Text variant="bodyStrong" color={color} style={styles.name}>
+              {name}
+            </Text>
+            {isNarrow && rowTime}
+          </View>
           <View style={styles.diamonds}>
             {units.map((unit, index) => (
               <RakahDiamonds key={index} unit={unit} />
             ))}
           </View>
         </View>
-        <RowTime time={time} variant="subheading" color={color} />
+        {!isNarrow && rowTime}
       </Touchable>
       <IconButton
         icon="chevron-right"
@@ -101,6 +109,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: 6,
   },
   nameColumn: { flex: 1, gap: 2 },
+  nameRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  name: { flex: 1 },
   diamonds: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -22,6 +22,7 @@ export function SunriseRow({ time }: { time: DisplayedTime }): ReactElement {
 const styles = StyleSheet.create({
   row: {
     minHeight: 36,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

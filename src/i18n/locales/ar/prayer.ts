@@ -18,6 +18,7 @@ export const prayer = {
   customaryIn: 'المعتادة في {{country}}',
   methodAngles: 'الفجر {{fajr}}° · العشاء {{isha}}°',
   methodInterval: 'الفجر {{fajr}}° · العشاء بعد المغرب بـ{{minutes}} دقيقة',
+  ramadanInterval: '{{description}}، و{{minutes}} في رمضان',
   methods: {
     MuslimWorldLeague: 'رابطة العالم الإسلامي',
     Egyptian: 'الهيئة المصرية العامة للمساحة',

@@ -15,9 +15,10 @@ export const prayer = {
     hanafi: { name: 'Hanafi', description: 'Later: a shadow grows by twice its object’s height' },
   },
   methodTitle: 'Calculation method',
-  customaryIn: 'Customary in {{country}}',
+  customaryIn: '{{country}}: the customary method',
   methodAngles: 'Fajr {{fajr}}° · Isha {{isha}}°',
   methodInterval: 'Fajr {{fajr}}° · Isha {{minutes}} min after Maghrib',
+  ramadanInterval: '{{description}}, {{minutes}} in Ramadan',
   methods: {
     MuslimWorldLeague: 'Muslim World League',
     Egyptian: 'Egyptian General Authority of Survey',
