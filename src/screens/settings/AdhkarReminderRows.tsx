@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PROGRAM_ICONS } from '../../components/programs/programIcons';
-import { Chip } from '../../components/ui/Chip';
+import { Button } from '../../components/ui/Button';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import type { ClockTime } from '../../domain/time/types';
 import { useDeviceState } from '../../hooks/useDeviceState';
@@ -57,8 +57,10 @@ export function AdhkarReminderRows({ period }: AdhkarReminderRowsProps): ReactEl
         onChange={setEnabled}
       />
       {clockTime !== null && (
-        <Chip
-          icon="clock-edit-outline"
+        <Button
+          variant="outline"
+          isCompact
+          icon="clock-outline"
           label={timeText}
           aria-label={`${timeName}${t('common.listSeparator')}${timeText}`}
           aria-expanded={isPickerOpen}

@@ -33,8 +33,8 @@ export function DisplaySection(): ReactElement {
         />
         <ListRow
           icon="format-size"
-          title={t('settings.textSize.title')}
-          subtitle={t(`settings.textSize.names.${textSize}`)}
+          title={t('dua.options.textSize')}
+          subtitle={t(`dua.options.sizes.${textSize}`)}
           onPress={() => navigation.navigate('ReaderOptions')}
         />
         <ListRow

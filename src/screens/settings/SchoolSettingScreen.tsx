@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { SchoolOptions } from '../../components/prayer/SchoolOptions';
 import { ListCard } from '../../components/ui/ListCard';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { useSetting, useUpdateSettings } from '../../hooks/useSetting';
+import { useSchool } from '../../hooks/useSchool';
+import { useUpdateSettings } from '../../hooks/useSetting';
 import { AsrRow } from './AsrRow';
 import { Footnote } from './Footnote';
 import { SettingLayout } from './SettingLayout';
 
 export function SchoolSettingScreen(): ReactElement {
   const { t } = useTranslation();
-  const selectedSchool = useSetting('school');
+  const selectedSchool = useSchool();
   const updateSettings = useUpdateSettings();
   return (
     <SettingLayout
       title={t('settings.school.title')}
-      description={t(selectedSchool ? 'settings.school.description' : 'onboarding.school.message')}
+      description={t('settings.school.description')}
     >
       <SchoolOptions
         selectedSchool={selectedSchool}

@@ -20,7 +20,7 @@ function PrayerTime({ prayer, location }: { prayer: Prayer; location: Location }
       <Text variant="title" color="onGradient" scale={1} isCentered>
         {formatTime(times[prayer], location.tz)}
       </Text>
-      <Text variant="label" color="onGradientGold" isCentered>
+      <Text variant="secondary" color="onGradientGold" isCentered>
         {estimatedTimes.includes(prayer) ? `${name} · ${t('prayer.estimated')}` : name}
       </Text>
     </View>

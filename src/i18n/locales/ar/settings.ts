@@ -23,7 +23,7 @@ export const settings = {
   },
   methodDescription: 'أكثر اختلاف الطرق في الفجر والعشاء. اختر ما يعتمده مسجدك.',
   asrDescription:
-    'يأخذ الشافعية والمالكية والحنابلة بالوقت الأول، وتأخذ أكثر مساجد الحنفية بالوقت المتأخر.',
+    'تأخذ أكثر مساجد الحنفية بالوقت المتأخر، وتأخذ المذاهب الثلاثة الأخرى بالوقت الأبكر.',
   highLatitude: {
     title: 'قاعدة خطوط العرض العليا',
     description:
@@ -63,7 +63,7 @@ export const settings = {
   },
   hijri: {
     title: 'التاريخ الهجري',
-    description: 'يتبع التاريخ تقويم أم القرى. عدّله إذا بدأ الشهر في بلدك في يوم آخر.',
+    description: 'يتبع التاريخ تقويم أم القرى. عدّله ليوافق رؤية الهلال في بلدك.',
     none: 'بلا تعديل',
     back_zero: 'إنقاص {{count}} يوم',
     back_one: 'إنقاص يوم',
@@ -96,7 +96,7 @@ export const settings = {
   reminderIssues: {
     noLocation: {
       title: 'تحتاج التذكيرات إلى موقع',
-      message: 'اختياراتك محفوظة، وتبدأ التذكيرات حين تحدده.',
+      message: 'تبدأ التذكيرات حين تحدده.',
     },
     notAllowed: {
       title: 'لم يُسمح بالإشعارات بعد',
@@ -117,7 +117,7 @@ export const settings = {
   },
   schedule: {
     next: 'التذكير التالي',
-    nextValue: '{{subject}} · {{date}} الساعة {{time}}',
+    nextValue: '{{date}} الساعة {{time}}، تذكير {{subject}}',
     today: 'اليوم',
     tomorrow: 'غدًا',
     lastDate: 'مجدولة حتى',
@@ -158,13 +158,9 @@ export const settings = {
     names: { system: 'حسب الهاتف', light: 'فاتح', dark: 'داكن' },
     descriptions: {
       system: 'يتغيّر مع مظهر هاتفك',
-      light: 'نص داكن على لون الورق',
+      light: 'دافئ بلون الورق',
       dark: 'أريح للعين في الليل',
     },
-  },
-  textSize: {
-    title: 'حجم النص',
-    names: { small: 'صغير', medium: 'متوسط', large: 'كبير', largest: 'الأكبر' },
   },
   weather: {
     moments: {

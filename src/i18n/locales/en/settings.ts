@@ -23,7 +23,7 @@ export const settings = {
   },
   methodDescription: 'Methods differ mainly in Fajr and Isha. Choose the one your mosque follows.',
   asrDescription:
-    'The Shafi‘i, Maliki and Hanbali schools use the standard time. Most Hanafi mosques use the later one.',
+    'Most Hanafi mosques use the later time. The other three schools use the standard one.',
   highLatitude: {
     title: 'High-latitude rule',
     description:
@@ -66,7 +66,7 @@ export const settings = {
   hijri: {
     title: 'Hijri date',
     description:
-      'Dates follow the Umm al-Qura calendar. Adjust them if the month began on another day where you live.',
+      'Dates follow the Umm al-Qura calendar. Adjust them to match your local moon sighting.',
     none: 'Not adjusted',
     back_one: '{{count}} day back',
     back_other: '{{count}} days back',
@@ -88,7 +88,7 @@ export const settings = {
   reminderIssues: {
     noLocation: {
       title: 'Reminders need a location',
-      message: 'Your choices are saved, and will start once it is set.',
+      message: 'They start as soon as you set one.',
     },
     notAllowed: {
       title: 'Notifications are not allowed yet',
@@ -109,7 +109,7 @@ export const settings = {
   },
   schedule: {
     next: 'Next reminder',
-    nextValue: '{{subject}} · {{date}} at {{time}}',
+    nextValue: '{{date}} at {{time}}, for {{subject}}',
     today: 'Today',
     tomorrow: 'Tomorrow',
     lastDate: 'Scheduled through',
@@ -151,13 +151,9 @@ export const settings = {
     names: { system: 'Same as the phone', light: 'Light', dark: 'Dark' },
     descriptions: {
       system: 'Changes when your phone does',
-      light: 'Dark text on parchment',
+      light: 'Warm and bright, like parchment',
       dark: 'Easier on the eyes at night',
     },
-  },
-  textSize: {
-    title: 'Text size',
-    names: { small: 'Small', medium: 'Medium', large: 'Large', largest: 'Largest' },
   },
   weather: {
     moments: {
@@ -166,7 +162,7 @@ export const settings = {
     },
     background: {
       title: 'Background weather',
-      description: 'A notification when there is such weather at home',
+      description: 'A notification for that weather at home',
     },
     noProvider:
       'This build has no weather provider and sends nothing, so no weather appears even with these on.',
