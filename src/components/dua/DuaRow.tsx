@@ -34,6 +34,8 @@ export const DuaRow = memo(function DuaRowCard({
   const styles = useStyles();
   const navigation = useNavigation();
   const title = useLocale().localize(dua, 'title');
+  // A no-break space keeps the ellipsis from wrapping onto a line of its own.
+  const phrase = getOpeningPhrase(dua).replace(' …', '\u00A0…');
   const color = isRemoved ? 'textSecondary' : undefined;
   const label = [
     title,
@@ -56,7 +58,7 @@ export const DuaRow = memo(function DuaRowCard({
           <HighlightedTitle title={title} query={query} color={color} />
         </View>
         <ArabicPhrase size={22} color={color}>
-          {getOpeningPhrase(dua)}
+          {phrase}
         </ArabicPhrase>
         <SourceLine dua={dua} />
       </Touchable>

@@ -12,10 +12,12 @@ import type { ScreenProps } from '../../navigation/types';
 import { DuaHeader } from './DuaHeader';
 import { DuaTitle } from './DuaTitle';
 import { EvidenceCard } from './EvidenceCard';
+import { useScrollToExpansion } from './useScrollToExpansion';
 
 export function DuaDetailScreen({ navigation, route }: ScreenProps<'DuaDetail'>): ReactElement {
   const { t } = useTranslation();
   useKeepAwake();
+  const { scrollProps, requestScroll } = useScrollToExpansion();
   const { duaId } = route.params;
   const dua = findDua(duaId);
   if (!dua) {
@@ -33,19 +35,19 @@ export function DuaDetailScreen({ navigation, route }: ScreenProps<'DuaDetail'>)
           }}
           primary={{
             icon: 'head-lightbulb-outline',
-            label: t('dua.memorize'),
+            label: t('memorize.title'),
             onPress: () => navigation.navigate('Memorize', { duaId }),
           }}
         />
       }
     >
       {/* The key resets the scroll offset and the note when a link replaces the route's dua. */}
-      <ScrollBody key={duaId} clears="footer">
+      <ScrollBody key={duaId} clears="footer" {...scrollProps}>
         <DuaTitle dua={dua} />
         <Card>
           <DuaText dua={dua} />
         </Card>
-        <EvidenceCard dua={dua} />
+        <EvidenceCard dua={dua} onExpandNote={requestScroll} />
       </ScrollBody>
     </Screen>
   );

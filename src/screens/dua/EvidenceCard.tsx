@@ -6,8 +6,13 @@ import type { Dua } from '../../content/types';
 import { formatSourceRef } from '../../i18n/formatSourceRef';
 import { VerificationNote } from './VerificationNote';
 
+interface EvidenceCardProps {
+  dua: Dua;
+  onExpandNote(): void;
+}
+
 /** Every cited record, the grader and the verification note. */
-export function EvidenceCard({ dua }: { dua: Dua }): ReactElement {
+export function EvidenceCard({ dua, onExpandNote }: EvidenceCardProps): ReactElement {
   const { t } = useTranslation();
   const [firstRef, ...otherRefs] = dua.sourceRefs;
   return (
@@ -36,7 +41,7 @@ export function EvidenceCard({ dua }: { dua: Dua }): ReactElement {
           subtitle={dua.contextRefs.map(ref => formatSourceRef(t, ref)).join('\n')}
         />
       )}
-      <VerificationNote dua={dua} />
+      <VerificationNote dua={dua} onExpand={onExpandNote} />
     </ListCard>
   );
 }

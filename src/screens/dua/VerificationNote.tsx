@@ -8,16 +8,29 @@ import type { Dua } from '../../content/types';
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme';
 
-export function VerificationNote({ dua }: { dua: Dua }): ReactElement {
+interface VerificationNoteProps {
+  dua: Dua;
+  onExpand(): void;
+}
+
+export function VerificationNote({ dua, onExpand }: VerificationNoteProps): ReactElement {
   const { t } = useTranslation();
   const { localize } = useLocale();
   const [isExpanded, setIsExpanded] = useState(false);
+
+  function toggleNote(): void {
+    if (!isExpanded) {
+      onExpand();
+    }
+    setIsExpanded(!isExpanded);
+  }
+
   return (
     <View>
       <Touchable
         label={t('dua.note.title')}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggleNote}
         style={styles.toggle}
       >
         <Text variant="bodyStrong" color="primary" style={styles.title}>

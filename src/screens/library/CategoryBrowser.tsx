@@ -1,6 +1,7 @@
-import { memo, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import type { CategoryGroup } from '../../content/types';
@@ -19,8 +20,15 @@ export const CategoryBrowser = memo(function CategorySections({
   hasNoMatch,
 }: CategoryBrowserProps): ReactElement {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
-    <ScrollBody clears="tabBar" automaticallyAdjustKeyboardInsets keyboardDismissMode="on-drag">
+    <ScrollBody
+      ref={scrollRef}
+      clears="tabBar"
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+    >
       {hasNoMatch ? (
         <View aria-live="polite">
           <EmptyState

@@ -26,7 +26,7 @@ export function CategorySection({ group }: { group: CategoryGroup }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   fullWidth: { width: '100%' },
   halfWidth: { flexBasis: '40%', flexGrow: 1 },
 });

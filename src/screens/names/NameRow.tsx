@@ -19,8 +19,9 @@ interface NameRowProps {
 export function NameRow({ name, isFirst, isLast }: NameRowProps): ReactElement {
   const styles = useStyles();
   const isArabic = useLocale().language === 'ar';
-  const isStacked = useIsNarrowLayout() || isArabic;
+  const isStacked = useIsNarrowLayout();
   const arabicName = <ArabicPhrase size={26}>{name.arabic}</ArabicPhrase>;
+  const arabicColumn = !isStacked && <View style={styles.arabic}>{arabicName}</View>;
   return (
     <View accessible style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       <Star size={40} color="primaryTint">
@@ -28,6 +29,7 @@ export function NameRow({ name, isFirst, isLast }: NameRowProps): ReactElement {
           {name.index}
         </Text>
       </Star>
+      {isArabic && arabicColumn}
       <View style={styles.text}>
         {isStacked && arabicName}
         {isArabic && (
@@ -37,25 +39,27 @@ export function NameRow({ name, isFirst, isLast }: NameRowProps): ReactElement {
         )}
         <LatinLayers name={name} />
       </View>
-      {!isStacked && <View style={styles.arabic}>{arabicName}</View>}
+      {!isArabic && arabicColumn}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   row: {
+    minHeight: 72,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderWidth: 1,
-    borderTopWidth: 0,
+    // Overlaps the next row's border, so that a rounded row height cannot hide the divider.
+    marginBottom: -1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
+  first: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   last: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
-  text: { flex: 3, paddingBottom: spacing.xs },
+  text: { flex: 3 },
   arabic: { flex: 2 },
 }));

@@ -1,6 +1,5 @@
 export const dua = {
   save: 'إضافة إلى المحفوظات',
-  memorize: 'تحفيظ',
   citedCount_zero: '{{count}} مرة',
   citedCount_one: 'مرة واحدة',
   citedCount_two: 'مرتان',

@@ -1,6 +1,5 @@
 export const dua = {
   save: 'Save',
-  memorize: 'Memorize',
   citedCount_one: 'Say once',
   citedCount_other: 'Say {{count}} times',
   note: {
