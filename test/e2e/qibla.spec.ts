@@ -32,6 +32,14 @@ test('the timetable opens at today and returns there from another month', async 
   await expect(todayRow).toBeInViewport({ ratio: 1 });
 });
 
+test('the timetable scrolls to today once the travel notice is answered', async ({ page }) => {
+  await openPreview(page, { city: 'london', tz: 'Asia/Dubai', screen: 'Timetable' });
+
+  await page.getByRole('button', { name: 'Keep city' }).click();
+
+  await expect(page.getByRole('group', { name: /^Today/ })).toBeInViewport({ ratio: 1 });
+});
+
 test('every time fits its column at 320 points with the largest text', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openPreview(page, {

@@ -58,7 +58,9 @@ export function MonthTable({ location, firstDate }: MonthTableProps): ReactEleme
           </Text>
         )}
       </View>
+      {/* The notice moves every row, so the key has today measured again when it changes. */}
       <ScrollView
+        key={String(hasLeftZone)}
         ref={scrollView}
         stickyHeaderIndices={STICKY_HEADER_INDICES}
         contentContainerStyle={styles.content}
