@@ -17,7 +17,7 @@ const GRADER_NAMES: Record<string, NotePatterns> = {
   'al-Albani': { english: /Albani/, arabic: /لألباني/ },
   'al-Hakim': { english: /Hakim/, arabic: /لحاكم/ },
   'al-Dhahabi': { english: /Dhahabi/, arabic: /لذهبي/ },
-  'al-Haythami': { english: /Haythami/, arabic: /لهيثمي/ },
+  'al-Mundhiri': { english: /Mundhiri/, arabic: /لمنذري/ },
   'al-Nawawi': { english: /Nawawi/, arabic: /لنووي/ },
   'Ibn Hajar': { english: /Ibn Hajar/, arabic: /ابن حجر/ },
   'Husayn Salim Asad': { english: /Asad/, arabic: /أسد/ },

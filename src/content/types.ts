@@ -6,10 +6,11 @@ export type Grader =
   | 'al-Albani'
   | 'al-Hakim'
   | 'al-Dhahabi'
-  | 'al-Haythami'
+  | 'al-Mundhiri'
   | 'al-Nawawi'
   | 'Ibn Hajar'
-  | 'Husayn Salim Asad';
+  | 'Husayn Salim Asad'
+  | "Shu'ayb al-Arna'ut";
 
 /** `<collection>:<number>`, `quran:<surah>:<ayah>` or `quran:<surah>:<first>-<last>`. */
 export type SourceRef = string;
@@ -60,7 +61,10 @@ export interface DuaEntry {
   translation: string;
   /** Records that contain the wording, strongest first. */
   sourceRefs: [SourceRef, ...SourceRef[]];
-  /** Records that give the occasion or the count but not the wording. */
+  /**
+   * Records that give the occasion or the count but not the wording. If `sourceRefs[0]` is about
+   * another occasion than `title`, the first is the record of the occasion.
+   */
   contextRefs?: SourceRef[];
   grade: Grade;
   gradedBy?: Grader;

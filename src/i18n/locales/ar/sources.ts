@@ -23,6 +23,8 @@ export const sources = {
     'al-Nawawi': 'النووي',
     'Ibn Hajar': 'ابن حجر',
     'Husayn Salim Asad': 'حسين سليم أسد',
+    'al-Mundhiri': 'المنذري',
+    "Shu'ayb al-Arna'ut": 'شعيب الأرناؤوط',
   },
   gradedBy: 'بحكم {{grader}}',
   alsoIn: 'وفي {{source}}',

@@ -23,6 +23,8 @@ export const sources = {
     'al-Nawawi': 'al-Nawawi',
     'Ibn Hajar': 'Ibn Hajar',
     'Husayn Salim Asad': 'Husayn Salim Asad',
+    'al-Mundhiri': 'al-Mundhiri',
+    "Shu'ayb al-Arna'ut": 'Shu‘ayb al-Arna’ut',
   },
   gradedBy: 'Graded by {{grader}}',
   alsoIn: 'Also in {{source}}',
