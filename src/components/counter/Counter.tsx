@@ -24,6 +24,7 @@ interface CounterProps {
 /** Diameters in points; `discRatio` and `fontRatio` are fractions of the diameter. */
 const DIMENSIONS = {
   arc: { size: 132, shortSize: 96, discRatio: 0.81, fontRatio: 0.27 },
+  smallBeads: { size: 240, shortSize: 196, discRatio: 0.77, fontRatio: 0.23 },
   beads: { size: 312, shortSize: 196, discRatio: 0.77, fontRatio: 0.23 },
 };
 
@@ -40,7 +41,7 @@ export function Counter({
   const { discRatio, fontRatio, ...sizes } = DIMENSIONS[variant];
   const size = useIsShortWindow() ? sizes.shortSize : sizes.size;
   const discSize = size * discRatio;
-  const hasBeads = variant === 'beads';
+  const hasBeads = variant !== 'arc';
   const captionText = caption ?? (target ? t('tasbeeh.counter.ofTarget', { target }) : '');
   const valueText = caption
     ? `${count}${t('common.listSeparator')}${caption}`
@@ -78,7 +79,7 @@ export function Counter({
       </Text>
       {captionText ? (
         <Text
-          variant={hasBeads ? 'body' : 'caption'}
+          variant={size === DIMENSIONS.beads.size ? 'body' : 'caption'}
           color="onGradientSecondary"
           scale={1}
           style={styles.caption}

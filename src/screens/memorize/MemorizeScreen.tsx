@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnavailableScreen } from '../../components/counter/UnavailableScreen';
+import { NotFoundScreen } from '../../components/dua/NotFoundScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { findDua } from '../../content';
@@ -19,7 +19,7 @@ export function MemorizeScreen({ route }: ScreenProps<'Memorize'>): ReactElement
   const dua = findDua(route.params?.duaId);
   useKeepAwake();
   if (!dua) {
-    return <UnavailableScreen area="memorize" />;
+    return <NotFoundScreen />;
   }
   return (
     <Screen

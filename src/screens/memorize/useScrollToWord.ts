@@ -16,22 +16,25 @@ export function useScrollToWord(wordIndex: number): WordScrolling {
   const contentRef = useRef<View>(null);
   const wordRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 }).current;
-  const animated = !useReduceMotion();
+  const reduceMotion = useReduceMotion();
 
-  const scrollToWord = useCallback(() => {
-    if (!contentRef.current || viewport.height === 0) {
-      return;
-    }
-    wordRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      if (top < viewport.offset || top + height > viewport.offset + viewport.height) {
-        // Leaves the preceding line in view, where the viewport has room for two.
-        const margin = Math.min(height + spacing.xl, viewport.height - height - spacing.xs);
-        scrollRef.current?.scrollTo({ y: Math.max(top - margin, 0), animated });
+  const scrollToWord = useCallback(
+    (animated: boolean) => {
+      if (!contentRef.current || viewport.height === 0) {
+        return;
       }
-    });
-  }, [viewport, animated]);
+      wordRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        if (top < viewport.offset || top + height > viewport.offset + viewport.height) {
+          // Leaves the preceding line in view, where the viewport has room for two.
+          const margin = Math.min(height + spacing.xl, viewport.height - height - spacing.xs);
+          scrollRef.current?.scrollTo({ y: Math.max(top - margin, 0), animated });
+        }
+      });
+    },
+    [viewport],
+  );
 
-  useEffect(scrollToWord, [scrollToWord, wordIndex]);
+  useEffect(() => scrollToWord(!reduceMotion), [scrollToWord, reduceMotion, wordIndex]);
 
   return {
     contentRef,
@@ -39,13 +42,13 @@ export function useScrollToWord(wordIndex: number): WordScrolling {
     scrollProps: {
       ref: scrollRef,
       scrollEventThrottle: 16,
-      onContentSizeChange: scrollToWord,
+      onContentSizeChange: () => scrollToWord(false),
       onScroll: event => {
         viewport.offset = event.nativeEvent.contentOffset.y;
       },
       onLayout: event => {
         viewport.height = event.nativeEvent.layout.height;
-        scrollToWord();
+        scrollToWord(false);
       },
     },
   };

@@ -12,6 +12,8 @@ import { useLocale } from '../../hooks/useLocale';
 import { useRunDescription } from '../../hooks/useRunDescription';
 import { useRuntime } from '../../hooks/useRuntime';
 import { updateRun } from '../../tasks/programRuns';
+import { spacing } from '../../theme';
+import { AyahCard } from './AyahCard';
 import { FadeInView } from './FadeInView';
 import { StepSegments } from './StepSegments';
 import { useAnnouncement } from './useAnnouncement';
@@ -58,10 +60,11 @@ export function CompletionView({ program, burstGuard }: CompletionViewProps): Re
             title={t('programs.completion.title')}
             message={t('programs.completion.message')}
           />
+          <AyahCard />
         </ScrollBody>
       </FadeInView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ content: { justifyContent: 'center', gap: spacing.xl } });

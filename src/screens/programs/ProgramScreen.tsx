@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { UnavailableScreen } from '../../components/counter/UnavailableScreen';
+import { NotFoundScreen } from '../../components/dua/NotFoundScreen';
 import { getPrograms } from '../../content';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import type { ScreenProps } from '../../navigation/types';
@@ -9,9 +9,5 @@ export function ProgramScreen({ route }: ScreenProps<'Program'>): ReactElement {
   useKeepAwake();
   const program = getPrograms().find(({ id }) => id === route.params?.programId);
   // A pressed reminder changes `programId` on the open route; the key returns to the intro note.
-  return program ? (
-    <ProgramFlow key={program.id} program={program} />
-  ) : (
-    <UnavailableScreen area="programs" />
-  );
+  return program ? <ProgramFlow key={program.id} program={program} /> : <NotFoundScreen />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsShortWindow } from '../../components/counter/useIsShortWindow';
@@ -8,20 +8,18 @@ import { Text } from '../../components/ui/Text';
 import { TranslationText } from '../../components/ui/TranslationText';
 import { TranslitText } from '../../components/ui/TranslitText';
 import type { Dhikr } from '../../content/types';
-import { splitWords } from '../../domain/memorize/splitWords';
+import { isLongDhikr } from '../../domain/tasbeeh/isLongDhikr';
 import { useLocale } from '../../hooks/useLocale';
 import { useVisibleLayers } from '../../hooks/useVisibleLayers';
 import { formatSourceRef } from '../../i18n/formatSourceRef';
-import { SCREEN_PADDING, spacing } from '../../theme';
+import { SCREEN_PADDING, spacing, useColors } from '../../theme';
 import { TapArea } from './TapArea';
-
-const MAX_LARGE_WORD_COUNT = 4;
 
 function CitedDhikr({ dhikr }: { dhikr: Dhikr }): ReactElement {
   const { t } = useTranslation();
   const { localize } = useLocale();
   const { showTranslit, showTranslation } = useVisibleLayers();
-  const isLarge = !useIsShortWindow() && splitWords(dhikr.arabic).length <= MAX_LARGE_WORD_COUNT;
+  const isLarge = !useIsShortWindow() && !isLongDhikr(dhikr);
   const citation = [
     `${t('tasbeeh.citedCount', { count: dhikr.citedCount })} ${localize(dhikr, 'occasion')}`,
     ...dhikr.contextRefs.slice(0, 1).map(sourceRef => formatSourceRef(t, sourceRef)),
@@ -43,8 +41,19 @@ function CitedDhikr({ dhikr }: { dhikr: Dhikr }): ReactElement {
 /** The text above the counter; `dhikr` is undefined for the free count. */
 export function DhikrText({ dhikr }: { dhikr: Dhikr | undefined }): ReactElement {
   const { t } = useTranslation();
+  const { border } = useColors();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A line at the edge shows that the text continues below it.
+  const isOverflowing = contentHeight > viewportHeight;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView
+      persistentScrollbar
+      onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+      onContentSizeChange={(_, height) => setContentHeight(height)}
+      style={[styles.viewport, isOverflowing && { borderColor: border }]}
+      contentContainerStyle={styles.content}
+    >
       <TapArea style={styles.area}>
         {dhikr ? (
           <CitedDhikr dhikr={dhikr} />
@@ -64,6 +73,7 @@ export function DhikrText({ dhikr }: { dhikr: Dhikr | undefined }): ReactElement
 }
 
 const styles = StyleSheet.create({
+  viewport: { borderBottomWidth: 1, borderColor: 'transparent' },
   content: { flexGrow: 1 },
   area: {
     flexGrow: 1,

@@ -5,7 +5,9 @@ import { useStore } from 'zustand';
 import { Counter } from '../../components/counter/Counter';
 import { UndoRow } from '../../components/counter/UndoRow';
 import { Text } from '../../components/ui/Text';
+import type { Dhikr } from '../../content/types';
 import { getRoundPosition } from '../../domain/tasbeeh/getRoundPosition';
+import { isLongDhikr } from '../../domain/tasbeeh/isLongDhikr';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useBottomInset } from '../../hooks/useTabBarClearance';
 import { countTasbeeh, undoTasbeeh } from '../../tasks/tasbeeh';
@@ -13,10 +15,11 @@ import { MIN_TOUCH_SIZE, SCREEN_PADDING, spacing } from '../../theme';
 import { TapArea } from './TapArea';
 
 /** The only component of the screen that subscribes to the count. */
-export function TasbeehCounter({ target }: { target?: number }): ReactElement {
+export function TasbeehCounter({ dhikr }: { dhikr: Dhikr | undefined }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const count = useStore(runtime.session.tasbeeh, state => state.count);
+  const target = dhikr?.citedCount;
   const round = target ? getRoundPosition(count, target) : undefined;
   const isTargetMet = round !== undefined && round.roundCount === target;
   const caption =
@@ -25,7 +28,7 @@ export function TasbeehCounter({ target }: { target?: number }): ReactElement {
     <View testID="counter-controls" style={{ paddingBottom: useBottomInset() }}>
       <TapArea style={styles.ring}>
         <Counter
-          variant="beads"
+          variant={dhikr && isLongDhikr(dhikr) ? 'smallBeads' : 'beads'}
           count={count}
           target={target}
           caption={caption}

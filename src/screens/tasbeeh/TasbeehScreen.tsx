@@ -53,7 +53,7 @@ export function TasbeehScreen(): ReactElement {
     >
       <DhikrChips selectionId={selectionId} onChange={requestStart} />
       <DhikrText key={selectionId} dhikr={dhikr} />
-      <TasbeehCounter target={dhikr?.citedCount} />
+      <TasbeehCounter dhikr={dhikr} />
       {pendingId !== null && (
         <ResetDialog
           title={t(`${dialogKey}.title`)}

@@ -33,7 +33,7 @@ export function ProgramSuggestionCard({ day }: { day: PrayerDay | null }): React
         icon={PROGRAM_ICONS[programId]}
         tone="gold"
         title={localize(program, 'title')}
-        subtitle={runDescription ?? `${t('today.suggestion')} · ${stepCount}`}
+        subtitle={runDescription ?? t('programs.suggestion', { stepCount })}
         onPress={() => navigation.navigate('Program', { programId })}
       />
     </ListCard>

@@ -22,5 +22,4 @@ export const memorize = {
     message: 'يعود التكرار إلى الصفر ويظهر النص كاملًا.',
     confirm: 'البدء من جديد',
   },
-  unavailable: { title: 'لم نجد هذا الدعاء', message: 'ارجع واختر دعاءً من المكتبة.' },
 } as const;

@@ -14,6 +14,7 @@ export const programs = {
   duration_few: 'نحو {{count}} دقائق',
   duration_many: 'نحو {{count}} دقيقة',
   duration_other: 'نحو {{count}} دقيقة',
+  suggestion: 'ورد هذا الوقت · {{stepCount}}',
   continueFrom: 'تابع من الذكر {{step}} من {{total}}',
   completedAt: 'اكتمل الساعة {{time}}',
   introTitle: 'قبل أن تبدأ',
@@ -37,5 +38,4 @@ export const programs = {
     message: 'بلغت نهاية هذا الورد.',
     undo: 'العودة إلى الذكر الأخير',
   },
-  unavailable: { title: 'لم نجد هذا الورد', message: 'ارجع واختر وردًا من قائمة الأوراد.' },
 } as const;

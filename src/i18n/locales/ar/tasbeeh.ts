@@ -9,7 +9,7 @@ export const tasbeeh = {
   citedCount_many: '{{count}} مرة',
   citedCount_other: '{{count}} مرة',
   counter: { label: 'العدّاد، {{value}}', ofTarget: 'من {{target}}', undo: 'تراجع' },
-  round: 'الدورة {{roundNumber}} · {{roundCount}} من {{target}}',
+  round: 'الدورة {{roundNumber}} ({{roundCount}} من {{target}})',
   countHint: 'اضغط في أي مكان للعدّ',
   targetMetHint: 'اكتمل العدد. اضغط لبدء دورة أخرى',
   reset: 'تصفير العدّاد',

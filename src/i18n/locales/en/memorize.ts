@@ -18,8 +18,4 @@ export const memorize = {
     message: 'The repetitions go back to zero and all the text is shown.',
     confirm: 'Start again',
   },
-  unavailable: {
-    title: 'This dua was not found',
-    message: 'Go back and choose one from the Library.',
-  },
 } as const;

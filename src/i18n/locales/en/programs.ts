@@ -6,6 +6,7 @@ export const programs = {
   stepCount_other: '{{count}} steps',
   duration_one: 'about {{count}} min',
   duration_other: 'about {{count}} min',
+  suggestion: 'For this time · {{stepCount}}',
   continueFrom: 'Continue from step {{step}} of {{total}}',
   completedAt: 'Completed at {{time}}',
   introTitle: 'Before you begin',
@@ -24,9 +25,5 @@ export const programs = {
     title: 'May Allah accept it',
     message: 'You have reached the end of this sitting.',
     undo: 'Back to the last step',
-  },
-  unavailable: {
-    title: 'This sitting was not found',
-    message: 'Go back and choose one from Programs.',
   },
 } as const;
