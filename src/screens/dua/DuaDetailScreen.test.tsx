@@ -71,6 +71,16 @@ describe('DuaDetail', () => {
     expect(app.readRecord('savedItems')).toEqual([]);
   });
 
+  test('keeps the screen awake on the way to Memorize and back', async () => {
+    const { services } = await openDua('on-waking');
+
+    await press('Memorize');
+    expect(services.screenWakeLock.isAwake).toBe(true);
+    await press('Back');
+
+    expect(services.screenWakeLock.isAwake).toBe(true);
+  });
+
   test('keeps the screen awake until it closes', async () => {
     const { services } = await openDua('on-waking');
     expect(services.screenWakeLock.isAwake).toBe(true);
