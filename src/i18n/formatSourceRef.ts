@@ -5,5 +5,6 @@ import type { SourceRef } from '../content/types';
 /** `bukhari:6312` as "Sahih al-Bukhari 6312". */
 export function formatSourceRef(t: TFunction, sourceRef: SourceRef): string {
   const { collection, number } = parseSourceRef(sourceRef);
-  return `${t(`sources.collections.${collection}`)} ${number}`;
+  const directionMark = number.includes('-') ? t('sources.rangeDirectionMark') : '';
+  return `${t(`sources.collections.${collection}`)} ${directionMark}${number}`;
 }

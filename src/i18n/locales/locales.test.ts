@@ -44,7 +44,7 @@ test('every character has a glyph in Tajawal, except the salawat ligature', () =
   );
 
   const missing = [...characters].filter(
-    c => !'\nﷺ'.includes(c) && !font.hasGlyphForCodePoint(c.codePointAt(0)),
+    c => !'\n\u200eﷺ'.includes(c) && !font.hasGlyphForCodePoint(c.codePointAt(0)),
   );
 
   expect(missing).toEqual([]);

@@ -1,4 +1,6 @@
 export const sources = {
+  /** Without a left-to-right mark, 112:1-4 is drawn as 4-112:1 after Arabic letters. */
+  rangeDirectionMark: '\u200e',
   collections: {
     quran: 'القرآن الكريم',
     bukhari: 'صحيح البخاري',

@@ -1,4 +1,5 @@
 export const sources = {
+  rangeDirectionMark: '',
   collections: {
     quran: 'Qur’an',
     bukhari: 'Sahih al-Bukhari',
