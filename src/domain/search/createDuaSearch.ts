@@ -7,9 +7,11 @@ import { normalizeQuery, parseQuery } from './parseQuery';
 import { scoreSources } from './scoreSources';
 import { scoreTerms } from './scoreTerms';
 
-/** A dua is listed if it contains the query as a substring or reaches both of these. */
 const MIN_SCORE = 0.18;
 const MIN_SHARE_OF_BEST_SCORE = 0.5;
+/** A list shorter than this is filled with matches that reach the lower share. */
+const SHORT_LIST_LENGTH = 5;
+const SHORT_LIST_MIN_SHARE = 0.35;
 
 function sumScores(scoreMaps: Map<number, number>[]): Map<number, number> {
   const sums = new Map<number, number>();
@@ -19,7 +21,21 @@ function sumScores(scoreMaps: Map<number, number>[]): Map<number, number> {
   return sums;
 }
 
-/** Indexes `duas` and returns a function that lists the matches of a query, best first. */
+/** Returns the score below which a match is too weak to list beside the best one. */
+function getMinScore(scores: Map<number, number>): number {
+  const sortedScores = Float64Array.from(scores.values()).sort().reverse();
+  const bestScore = sortedScores[0] ?? 0;
+  const shortListScore = Math.max(
+    SHORT_LIST_MIN_SHARE * bestScore,
+    sortedScores[SHORT_LIST_LENGTH - 1] ?? 0,
+  );
+  return Math.max(MIN_SCORE, Math.min(MIN_SHARE_OF_BEST_SCORE * bestScore, shortListScore));
+}
+
+/**
+ * Indexes `duas` and returns a function that lists the matches of a query, best first. A dua that
+ * contains the query as a substring is always listed.
+ */
 export function createDuaSearch<T extends DuaEntry>(
   duas: T[],
   categories: Category[],
@@ -39,7 +55,7 @@ export function createDuaSearch<T extends DuaEntry>(
       scoreRecitation(text, index),
       scoreSources(text, duas),
     ]);
-    const minScore = Math.max(MIN_SCORE, MIN_SHARE_OF_BEST_SCORE * Math.max(...scores.values()));
+    const minScore = getMinScore(scores);
     const results: { dua: T; score: number }[] = [];
     duas.forEach((dua, duaIndex) => {
       const score = scores.get(duaIndex) ?? 0;

@@ -73,12 +73,19 @@ function indexLabels(duas: DuaEntry[], categories: Category[]): Map<string, Labe
   return labelsByWord;
 }
 
-function indexTexts(columns: string[][]): Map<string, number[]> {
+function indexTexts(columns: string[][], duaCount: number): Map<string, number[]> {
   const duaIndexesByWord = new Map<string, number[]>();
-  for (const texts of columns) {
-    texts.forEach((text, duaIndex) => {
-      new Set(splitWords(text)).forEach(word => appendToList(duaIndexesByWord, word, duaIndex));
-    });
+  for (let duaIndex = 0; duaIndex < duaCount; duaIndex++) {
+    for (const texts of columns) {
+      for (const word of splitWords(texts[duaIndex] ?? '')) {
+        const duaIndexes = duaIndexesByWord.get(word);
+        if (!duaIndexes) {
+          duaIndexesByWord.set(word, [duaIndex]);
+        } else if (duaIndexes[duaIndexes.length - 1] !== duaIndex) {
+          duaIndexes.push(duaIndex);
+        }
+      }
+    }
   }
   return duaIndexesByWord;
 }
@@ -92,12 +99,8 @@ export function createSearchIndex(duas: DuaEntry[], categories: Category[]): Sea
   const columns = [titles, arabicTitles, arabicTexts, translits, translations];
 
   const labelsByWord = indexLabels(duas, categories);
-  const duaIndexesByWord = indexTexts([arabicTexts, translits, translations]);
-  const words = [
-    ...labelsByWord.keys(),
-    ...duaIndexesByWord.keys(),
-    ...getLexicon().synonyms.keys(),
-  ];
+  const duaIndexesByWord = indexTexts([arabicTexts, translits, translations], duas.length);
+  const words = [...labelsByWord.keys(), ...duaIndexesByWord.keys(), ...getLexicon().knownWords];
   const arabicSkeletons = mapLines(arabicTexts, getSkeleton);
   return {
     duaCount: duas.length,

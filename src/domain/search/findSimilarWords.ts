@@ -16,21 +16,27 @@ export const SIMILARITY = {
   alternative: 0.4,
 };
 
-const MIN_SPELLING_LENGTH = 3;
+const MIN_SOUND_KEY_LENGTH = 3;
 const MIN_TYPO_LENGTH = 4;
-/** A shorter word is one arbitrary edit away from too many others. */
+/** A shorter word may only have a letter omitted or two transposed. */
 const MIN_SUBSTITUTION_LENGTH = 5;
 const MIN_DISTANT_TYPO_LENGTH = 7;
+const MAX_SUFFIX_LENGTH = 3;
 /** Bounds the cost of a word that has many corrections. */
 const MAX_INFLECTED_WORD_COUNT = 2;
 
 const LETTERS = Array.from('abcdefghijklmnopqrstuvwxyzابتثجحخدذرزسشصضطظعغفقكلمنهوي');
 
+function sortLetters(word: string): string {
+  return Array.from(word).sort().join('');
+}
+
 function isTypo(typedWord: string, word: string): boolean {
   return (
     isOneEditApart(typedWord, word) &&
     (typedWord.length >= MIN_SUBSTITUTION_LENGTH ||
-      Array.from(typedWord).every(letter => word.includes(letter)))
+      word.length > typedWord.length ||
+      sortLetters(word) === sortLetters(typedWord))
   );
 }
 
@@ -40,7 +46,8 @@ function listFirstLetterEdits(word: string): string[] {
   return [tail, transposition, ...LETTERS.flatMap(letter => [letter + tail, letter + word])];
 }
 
-function findCompletions(word: string, vocabulary: Vocabulary): string[] {
+/** Lists the words of `vocabulary` that start with `word`, or with the Arabic article and `word`. */
+export function findCompletions(word: string, vocabulary: Vocabulary): string[] {
   return (/^[a-z0-9]/.test(word) ? [word] : [word, `ال${word}`]).flatMap(prefix =>
     vocabulary
       .getEntries(prefix)
@@ -58,11 +65,19 @@ function findTypos(word: string, entries: VocabularyEntry[], vocabulary: Vocabul
   ].filter(candidate => isTypo(word, candidate));
 }
 
-/** Finds a typo combined with a spelling variant, an inflection or an unfinished word. */
+/**
+ * Finds a typo combined with a spelling variant or an unfinished word, and a derived word such as
+ * "miscarriage" for "miscarried".
+ */
 function findDistantTypos(word: string, soundKey: string, entries: VocabularyEntry[]): string[] {
+  const stem = word.slice(
+    0,
+    Math.max(MIN_DISTANT_TYPO_LENGTH - 1, word.length - MAX_SUFFIX_LENGTH),
+  );
   return entries
     .filter(
       entry =>
+        entry.word.startsWith(stem) ||
         isOneEditApart(soundKey, entry.soundKey) ||
         isOneEditApart(word, entry.word.slice(0, word.length)),
     )
@@ -105,7 +120,7 @@ export function findSimilarWords(
   const isKnown = similarities.size > 0;
   const soundKey = getSoundKey(word);
   const entries = vocabulary.getEntries(word);
-  if (word.length >= MIN_SPELLING_LENGTH) {
+  if (soundKey.length >= MIN_SOUND_KEY_LENGTH) {
     const spellings = entries.filter(entry => entry.soundKey === soundKey).map(entry => entry.word);
     if (isExact) {
       addWords(spellings, SIMILARITY.alternative);

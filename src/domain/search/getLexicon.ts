@@ -1,5 +1,4 @@
 import { memoize } from '../../content/memoize';
-import { appendToList } from './appendToList';
 import { mapLines } from './mapLines';
 import { normalizeText, splitWords } from './normalizeText';
 
@@ -11,15 +10,21 @@ export interface Lexicon {
   modifiers: ReadonlySet<string>;
   /** Maps a word to the words of the library that it means. */
   synonyms: ReadonlyMap<string, string[]>;
+  /** In the order of the Qur'an, without the article. */
+  surahNames: string[];
+  /** Synonyms and names of sources. They are correct even if no dua has them, so never typos. */
+  knownWords: string[];
 }
 
 interface WordLists {
   stopWords: string[];
   modifiers: string[];
+  surahNames: string[];
+  collectionNames: string[];
 }
 
-function parseWords(lines: string[]): Set<string> {
-  return new Set(splitWords(normalizeText(lines.join(' '))));
+function parseWords(lines: string[]): string[] {
+  return splitWords(normalizeText(lines.join(' ')));
 }
 
 /** A key of `table` lists words of the library; its value lists the words that mean them. */
@@ -29,7 +34,7 @@ function parseSynonyms(table: Record<string, string>): Map<string, string[]> {
   mapLines(Object.values(table), normalizeText).forEach((line, index) => {
     const targets = splitWords(targetLines[index] ?? '');
     for (const word of splitWords(line)) {
-      targets.forEach(target => appendToList(synonyms, word, target));
+      synonyms.set(word, synonyms.get(word)?.concat(targets) ?? targets);
     }
   });
   return synonyms;
@@ -37,9 +42,13 @@ function parseSynonyms(table: Record<string, string>): Map<string, string[]> {
 
 export const getLexicon = memoize((): Lexicon => {
   const wordLists: WordLists = require('./wordLists.json');
+  const synonyms = parseSynonyms(require('./synonyms.json'));
+  const surahNames = parseWords(wordLists.surahNames);
   return {
-    stopWords: parseWords(wordLists.stopWords),
-    modifiers: parseWords(wordLists.modifiers),
-    synonyms: parseSynonyms(require('./synonyms.json')),
+    stopWords: new Set(parseWords(wordLists.stopWords)),
+    modifiers: new Set(parseWords(wordLists.modifiers)),
+    synonyms,
+    surahNames,
+    knownWords: [...synonyms.keys(), ...surahNames, ...parseWords(wordLists.collectionNames)],
   };
 });

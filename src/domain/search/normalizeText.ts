@@ -31,7 +31,8 @@ export function normalizeText(text: string): string {
 
 /** Splits normalised single-line text at spaces and hyphens. */
 export function splitWords(normalizedText: string): string[] {
-  return normalizedText.replaceAll('-', ' ').split(' ').filter(Boolean);
+  const words = normalizedText.replaceAll('-', ' ').trim().split(' ');
+  return words.includes('') ? words.filter(Boolean) : words;
 }
 
 /** Returns the form of normalised text that the substring match compares. */

@@ -1,9 +1,10 @@
 import type { Vocabulary } from './createVocabulary';
-import { findSimilarWords, SIMILARITY } from './findSimilarWords';
+import { findCompletions, findSimilarWords, SIMILARITY } from './findSimilarWords';
 import { getLexicon } from './getLexicon';
 import { keepMaximum } from './keepMaximum';
 import { MAX_QUERY_LENGTH } from './limits';
 import { normalizeText, splitWords } from './normalizeText';
+import { splitCompound } from './splitCompound';
 
 /** A word of the query that is not a stop word. */
 export interface Term {
@@ -16,25 +17,12 @@ export interface Term {
 
 /** Bounds the cost of a pasted passage, which the phrase matches find in full. */
 const MAX_TERM_COUNT = 10;
-const MIN_COMPOUND_PART_LENGTH = 3;
 const MIN_CONTENT_WORD_LENGTH = 3;
 const SYNONYM_FACTOR = 0.85;
 
 /** Returns the normalised first `MAX_QUERY_LENGTH` characters of `query`, on one line. */
 export function normalizeQuery(query: string): string {
   return normalizeText(query.slice(0, MAX_QUERY_LENGTH).replace(/\s+/g, ' ')).trim();
-}
-
-/** Splits two words typed without a space. */
-function splitCompound(word: string, vocabulary: Vocabulary): string[] | undefined {
-  const { stopWords } = getLexicon();
-  for (let end = word.length - MIN_COMPOUND_PART_LENGTH; end >= MIN_COMPOUND_PART_LENGTH; end--) {
-    const parts = [word.slice(0, end), word.slice(end)];
-    if (parts.every(part => vocabulary.words.has(part) || stopWords.has(part))) {
-      return parts.filter(part => !stopWords.has(part));
-    }
-  }
-  return undefined;
 }
 
 function addSynonyms(matches: Map<string, number>): Map<string, number> {
@@ -91,20 +79,28 @@ function isNonsense(terms: Term[]): boolean {
   );
 }
 
-/**
- * Resolves the words of `normalizedQuery` against `vocabulary`. If all are stop words, the last one
- * is kept, because it may be the start of another word.
- */
+/** The last of several stop words may be the start of another word: "dua for", "dua par". */
+function createCompletionTerm(words: string[], vocabulary: Vocabulary): Term {
+  const word = words[words.length - 1] ?? '';
+  const completions = findCompletions(word, vocabulary).filter(
+    completion => words.length === 1 || !getLexicon().stopWords.has(completion),
+  );
+  const matches = new Map(
+    completions.map(match => [match, match === word ? SIMILARITY.exact : SIMILARITY.alternative]),
+  );
+  return createTerm(word, words.length - 1, matches);
+}
+
+/** Resolves the words of `normalizedQuery` against `vocabulary`. */
 export function parseQuery(normalizedQuery: string, vocabulary: Vocabulary): Term[] {
   const { stopWords } = getLexicon();
   const words = splitWords(normalizedQuery);
-  const contentIndexes = words.flatMap((word, wordIndex) =>
-    !stopWords.has(word) && words.indexOf(word) === wordIndex ? [wordIndex] : [],
-  );
-  const wordIndexes =
-    contentIndexes.length > 0
-      ? contentIndexes.slice(0, MAX_TERM_COUNT)
-      : [...words.keys()].slice(-1);
-  const terms = wordIndexes.flatMap(wordIndex => createTerms(words, wordIndex, vocabulary));
+  if (words.every(word => stopWords.has(word))) {
+    return words.length > 0 ? [createCompletionTerm(words, vocabulary)] : [];
+  }
+  const terms = words
+    .flatMap((word, index) => (!stopWords.has(word) && words.indexOf(word) === index ? index : []))
+    .slice(0, MAX_TERM_COUNT)
+    .flatMap(wordIndex => createTerms(words, wordIndex, vocabulary));
   return isNonsense(terms) ? terms.map(term => ({ ...term, matches: new Map() })) : terms;
 }

@@ -1,4 +1,5 @@
 import type { DuaEntry, SourceCollection, SourceRef } from '../../content/types';
+import { keepMaximum } from './keepMaximum';
 import { replaceSurahName } from './replaceSurahName';
 
 /** Matches the name of a collection in a normalised query. The first match wins. */
@@ -18,67 +19,81 @@ const COLLECTION_PATTERNS: Record<SourceCollection, RegExp> = {
   quran: /[qk][uo]ran|sura|\bayah?\b|ayat|verse|قران|سوره/,
 };
 
-const CITATION_SCORE = 3;
-/** A number without a collection may also be a count, such as 33 or 100. */
-const BARE_NUMBER_SCORE = 1;
-/** A collection without a number may also be a word or a name, such as Muslim or Dawud. */
-const COLLECTION_SCORE = 0.9;
-const CONTEXT_FACTOR = 0.8;
-
+/** One word, after any words that only introduce the name of a collection. */
 const COLLECTION_ONLY =
-  /^(?:(?:sahih|sunan|jami|hadith|imam|from|in|al|at|an|abu|abi|ibn|صحيح|سنن|رواه|ابو|ابي|ابن)[ -])*\S+$/;
+  /^(?:(?:sahih|sunan|jami|hadith|imam|from|al|at|an|abu|abi|ibn|صحيح|سنن|رواه|ابو|ابي|ابن)[ -])*\S+$/;
 
-interface SourceQuery {
-  isMatch: (ref: SourceRef) => boolean;
-  score: number;
+const CITATION_SCORE = 3;
+/** A number without a collection may be a count, and a collection without a number a name. */
+const INCOMPLETE_CITATION_SCORE = 0.9;
+const CONTEXT_REF_FACTOR = 0.8;
+
+type RefScorer = (ref: SourceRef) => number;
+
+function createAyahScorer(surah: number, ayah: number): RefScorer {
+  const prefix = `quran:${surah}:`;
+  return ref => {
+    if (!ref.startsWith(prefix)) {
+      return 0;
+    }
+    const [first = 0, last = first] = ref.slice(prefix.length).split('-').map(Number);
+    return first <= ayah && ayah <= last ? CITATION_SCORE : 0;
+  };
 }
 
-function containsAyah(ref: SourceRef, surah: number, ayah: number): boolean {
-  if (!ref.startsWith(`quran:${surah}:`)) {
-    return false;
-  }
-  const [first = 0, last = first] = ref.split(/[:-]/).slice(2).map(Number);
-  return first <= ayah && ayah <= last;
+function createPrefixScorer(prefix: string): RefScorer {
+  return ref => (ref.startsWith(prefix) ? INCOMPLETE_CITATION_SCORE : 0);
 }
 
-function parseSourceQuery(query: string): SourceQuery | undefined {
+/** `number` may be partly typed. */
+function createHadithScorer(collection: string, number: number): RefScorer {
+  const prefix = `${collection}:${number}`;
+  return ref => {
+    if (!ref.startsWith(prefix)) {
+      return 0;
+    }
+    return /\d/.test(ref.slice(prefix.length)) ? INCOMPLETE_CITATION_SCORE : CITATION_SCORE;
+  };
+}
+
+function createNumberScorer(number: number): RefScorer {
+  const pattern = new RegExp(`^[a-z-]+:${number}[a-z]?$`);
+  return ref => (pattern.test(ref) ? INCOMPLETE_CITATION_SCORE : 0);
+}
+
+/** Returns undefined if `query` is not a citation. */
+function parseCitation(query: string): RefScorer | undefined {
   const [first, second] = (query.match(/\d+/g) ?? []).map(Number);
   const [collection] =
     Object.entries(COLLECTION_PATTERNS).find(([, pattern]) => pattern.test(query)) ?? [];
+  if (collection && collection !== 'quran') {
+    if (first !== undefined) {
+      return createHadithScorer(collection, first);
+    }
+    return COLLECTION_ONLY.test(query) ? createPrefixScorer(`${collection}:`) : undefined;
+  }
   if (first === undefined) {
-    return collection && collection !== 'quran' && COLLECTION_ONLY.test(query)
-      ? { isMatch: ref => ref.startsWith(`${collection}:`), score: COLLECTION_SCORE }
-      : undefined;
+    return undefined;
   }
-  if (second !== undefined && (collection ?? 'quran') === 'quran') {
-    return { isMatch: ref => containsAyah(ref, first, second), score: CITATION_SCORE };
+  if (second !== undefined) {
+    return createAyahScorer(first, second);
   }
-  if (collection === 'quran') {
-    return /^\S+ \d+$/.test(query)
-      ? { isMatch: ref => ref.startsWith(`quran:${first}:`), score: BARE_NUMBER_SCORE }
-      : undefined;
+  if (collection) {
+    return /^\S+ \d+$/.test(query) ? createPrefixScorer(`quran:${first}:`) : undefined;
   }
-  if (collection || /^(?:hadith )?\d+$/.test(query)) {
-    const pattern = new RegExp(`^${collection ?? '[a-z-]+'}:${first}[a-z]?$`);
-    return {
-      isMatch: ref => pattern.test(ref),
-      score: collection ? CITATION_SCORE : BARE_NUMBER_SCORE,
-    };
-  }
-  return undefined;
+  return /^(?:hadith )?\d+$/.test(query) ? createNumberScorer(first) : undefined;
 }
 
 /** Scores each dua that cites the source that the query names: "bukhari 6312", "2:255". */
 export function scoreSources(normalizedQuery: string, duas: DuaEntry[]): Map<number, number> {
   const scores = new Map<number, number>();
-  const source = parseSourceQuery(replaceSurahName(normalizedQuery));
-  if (source) {
-    duas.forEach((dua, duaIndex) => {
-      if (dua.sourceRefs.some(source.isMatch)) {
-        scores.set(duaIndex, source.score);
-      } else if (dua.contextRefs?.some(source.isMatch)) {
-        scores.set(duaIndex, source.score * CONTEXT_FACTOR);
-      }
+  const scoreRef = parseCitation(replaceSurahName(normalizedQuery));
+  if (scoreRef) {
+    duas.forEach(({ sourceRefs, contextRefs }, duaIndex) => {
+      sourceRefs.forEach(ref => keepMaximum(scores, duaIndex, scoreRef(ref)));
+      contextRefs?.forEach(ref =>
+        keepMaximum(scores, duaIndex, scoreRef(ref) * CONTEXT_REF_FACTOR),
+      );
     });
   }
   return scores;
