@@ -1,14 +1,19 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { Text } from '../../components/ui/Text';
 import type { CompassReading } from '../../domain/qibla/types';
-import { CardinalLabel } from './CardinalLabel';
+import { useLocale } from '../../hooks/useLocale';
 import { DialFace } from './DialFace';
+import { RING_RADIUS } from './dialGeometry';
 import { DialRing } from './DialRing';
+import { KaabaIcon } from './KaabaIcon';
+import { UprightMarker } from './UprightMarker';
 
 export interface DialProps {
   animatedHeading: SharedValue<number>;
@@ -19,8 +24,10 @@ export interface DialProps {
 }
 
 const CARDINAL_POINTS = ['north', 'east', 'south', 'west'] as const;
+const LABEL_RADIUS = 105;
+const KAABA_SIZE = 44;
 
-/** Layers for a square parent that centres its children. No heading renders them again. */
+/** Layers for a square parent that centres its children. A new heading causes no render. */
 export const Dial = memo(function DialLayers({
   animatedHeading,
   declination,
@@ -29,6 +36,9 @@ export const Dial = memo(function DialLayers({
   isNear,
   scale,
 }: DialProps & { scale: number }): ReactElement {
+  const { t } = useTranslation();
+  // The Arabic labels are whole words.
+  const labelVariant = useLocale().language === 'ar' ? 'captionStrong' : 'subheading';
   const rotation = useDerivedValue(() =>
     status === 'working' ? -(animatedHeading.get() + declination) : 0,
   );
@@ -43,10 +53,29 @@ export const Dial = memo(function DialLayers({
       <Animated.View testID="compass-dial" style={[StyleSheet.absoluteFill, rotationStyle]}>
         <DialFace bearing={hasDirections ? bearing : null} />
       </Animated.View>
-      {hasDirections &&
-        CARDINAL_POINTS.map(point => (
-          <CardinalLabel key={point} point={point} rotation={rotation} scale={scale} />
-        ))}
+      {hasDirections && (
+        <>
+          {CARDINAL_POINTS.map((point, index) => (
+            <UprightMarker
+              key={point}
+              bearing={index * 90}
+              radius={LABEL_RADIUS * scale}
+              rotation={rotation}
+            >
+              <Text
+                variant={labelVariant}
+                color={point === 'north' ? 'text' : 'textSecondary'}
+                scale={scale}
+              >
+                {t(`qibla.dial.${point}`)}
+              </Text>
+            </UprightMarker>
+          ))}
+          <UprightMarker bearing={bearing} radius={RING_RADIUS * scale} rotation={rotation}>
+            <KaabaIcon size={KAABA_SIZE * scale} />
+          </UprightMarker>
+        </>
+      )}
     </>
   );
 });

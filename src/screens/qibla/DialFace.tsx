@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { StarOutline } from '../../components/ui/StarOutline';
 import { RADIANS_PER_DEGREE } from '../../domain/location/angles';
 import { useColors } from '../../theme';
@@ -18,7 +18,7 @@ function createTickPath(stepDegrees: number, length: number): string {
 }
 
 interface DialFaceProps {
-  /** Where to draw the Kaaba and the needle. Null omits them. */
+  /** Where the needle points. Null omits it. */
   bearing: number | null;
 }
 
@@ -32,15 +32,7 @@ export function DialFace({ bearing }: DialFaceProps): ReactElement {
         <Path d={createTickPath(30, 12)} stroke={colors.text} strokeWidth={1.5} />
         <StarOutline center={0} radius={STAR_RADIUS} stroke={colors.primaryFaint} />
         {bearing !== null && (
-          <G transform={`rotate(${bearing})`}>
-            <Path d={NEEDLE_PATH} fill={colors.goldText} />
-            <G transform={`translate(0 ${-RING_RADIUS})`}>
-              <Circle r={22} fill={colors.inverseSurface} />
-              <Rect x={-11} y={-11} width={22} height={22} rx={2} fill={colors.background} />
-              <Rect x={-11} y={-6} width={22} height={3} fill={colors.gold} />
-              <Rect x={2} y={2} width={4} height={7} fill={colors.gold} />
-            </G>
-          </G>
+          <Path d={NEEDLE_PATH} fill={colors.goldText} transform={`rotate(${bearing})`} />
         )}
       </G>
     </Svg>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/ui/Text';
-import { roundDegrees } from '../../domain/qibla/degrees';
+import { calculateTurn } from '../../domain/qibla/degrees';
 import type { CompassReading } from '../../domain/qibla/types';
 import { SCREEN_PADDING, spacing, useTextScales } from '../../theme';
 import { useAnnouncement } from './useAnnouncement';
@@ -28,17 +28,19 @@ export function Instruction({
   const { t } = useTranslation();
   const availableWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
   const scale = Math.min(useTextScales().interfaceScale, availableWidth / MAX_TITLE_WIDTH);
-  const turn = turnDegrees ?? 0;
+  // Without a heading, the turn is the one from true north.
+  const turn = turnDegrees ?? calculateTurn(0, bearing);
+  const degrees = Math.round(Math.abs(turn));
   const direction = turn < 0 ? 'left' : 'right';
   const workingKind = isNear ? 'near' : direction;
   const kind = reading.status === 'working' ? workingKind : reading.status;
-  const title = t(`qibla.instructions.${kind}`, { degrees: Math.round(Math.abs(turn)) });
+  const title = t(`qibla.instructions.${kind}`, { degrees });
   useAnnouncement(title, isNear ? kind : `${kind} ${Math.round(turn / ANNOUNCEMENT_STEP_DEGREES)}`);
 
   const isReliable = reading.status === 'working' && reading.accuracy !== 'low';
   const hint =
     reading.status === 'unavailable'
-      ? t('qibla.hints.faceNorth', { bearing: roundDegrees(bearing) })
+      ? t(`qibla.hints.fromNorth.${direction}`, { degrees })
       : t(isReliable ? 'qibla.hints.holdFlat' : 'qibla.hints.calibrate');
 
   return (

@@ -145,6 +145,14 @@ describe('sensor', () => {
     expect(getDialRotation()).toBe(0);
   });
 
+  test('without a sensor the hint gives the shorter turn from north', async () => {
+    const app = await openQibla({ currentLocation: sampleLocations.jakarta });
+
+    await app.emitEvent('unavailable');
+
+    expect(screen.getByText('Face north, then turn left 65°')).toBeOnTheScreen();
+  });
+
   test('a later sample revokes the unavailable state', async () => {
     const app = await openQibla();
     await app.emitEvent('unavailable');

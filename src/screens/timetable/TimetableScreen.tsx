@@ -12,9 +12,9 @@ import { useToday } from '../../hooks/usePrayerDay';
 import { useSetting } from '../../hooks/useSetting';
 import { formatLocationLabel } from '../../i18n/formatLocationLabel';
 import { AwaitingFixCard } from '../today/AwaitingFixCard';
-import { NoLocationCards } from '../today/NoLocationCards';
 import { MonthSelector } from './MonthSelector';
 import { MonthTable } from './MonthTable';
+import { NoLocationCard } from './NoLocationCard';
 
 export function TimetableScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function TimetableScreen(): ReactElement {
   if (!location || isAwaitingFix) {
     return (
       <Screen header={<ScreenHeader title={t('timetable.title')} />}>
-        <ScrollBody>{location ? <AwaitingFixCard /> : <NoLocationCards />}</ScrollBody>
+        <ScrollBody>{location ? <AwaitingFixCard /> : <NoLocationCard />}</ScrollBody>
       </Screen>
     );
   }

@@ -11,8 +11,11 @@ export const qibla = {
   },
   hints: {
     holdFlat: 'أمسك الهاتف أفقيًا بعيدًا عن المعادن',
-    calibrate: 'حرّك الهاتف في الهواء على شكل 8',
-    faceNorth: 'استقبل الشمال، ثم استدر يمينًا {{bearing}}°',
+    calibrate: 'حرّك الهاتف على شكل الرقم 8',
+    fromNorth: {
+      left: 'استقبل الشمال، ثم استدر يسارًا {{degrees}}°',
+      right: 'استقبل الشمال، ثم استدر يمينًا {{degrees}}°',
+    },
   },
   dial: {
     north: 'شمال',

@@ -6,6 +6,10 @@ export const timetable = {
   today: 'اليوم',
   estimatedTime: '{{time}} (تقديري)',
   legend: '{{mark}} وقت تقديري',
+  noLocation: {
+    title: 'حدّد موقعك لعرض الجدول',
+    message: 'ستظهر مواقيت الصلاة للشهر كله. يبقى موقعك في هذا الهاتف.',
+  },
   notes: {
     asr: 'وقت العصر: {{asr}}.',
     corrections: 'تشمل المواقيت تعديلاتك.',

@@ -12,7 +12,10 @@ export const qibla = {
   hints: {
     holdFlat: 'Hold your phone flat, away from metal',
     calibrate: 'Move your phone in a figure of eight',
-    faceNorth: 'Face north, then turn {{bearing}}° to your right',
+    fromNorth: {
+      left: 'Face north, then turn left {{degrees}}°',
+      right: 'Face north, then turn right {{degrees}}°',
+    },
   },
   dial: {
     north: 'N',

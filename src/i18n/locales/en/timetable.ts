@@ -6,6 +6,10 @@ export const timetable = {
   today: 'Today',
   estimatedTime: '{{time}} (estimated)',
   legend: '{{mark}} Estimated time',
+  noLocation: {
+    title: 'The timetable needs your location',
+    message: 'Set it to see a whole month of prayer times. It stays on this phone.',
+  },
   notes: {
     asr: 'Asr time: {{asr}}.',
     corrections: 'Your corrections are included.',
