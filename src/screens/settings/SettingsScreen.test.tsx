@@ -40,7 +40,7 @@ describe('prayer settings', () => {
     await press(/^A seventh of the night/, 'radio');
 
     expect(screen.queryByText('01:11')).toBeNull();
-    expect(screen.getByText('Isha · Estimated')).toBeOnTheScreen();
+    expect(screen.getByText('Isha (estimated)')).toBeOnTheScreen();
   });
 
   test('the Moonsighting Committee method is said to override the rule', async () => {

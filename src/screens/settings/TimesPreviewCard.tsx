@@ -7,6 +7,7 @@ import type { Prayer } from '../../domain/prayer/types';
 import { useActiveLocation } from '../../hooks/useActiveLocation';
 import { usePrayerDay } from '../../hooks/usePrayerDay';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { spacing } from '../../theme';
 import { formatTodayCaption } from './formatTodayCaption';
 import { PreviewCard } from './PreviewCard';
 
@@ -21,7 +22,7 @@ function PrayerTime({ prayer, location }: { prayer: Prayer; location: Location }
         {formatTime(times[prayer], location.tz)}
       </Text>
       <Text variant="secondary" color="onGradientGold" isCentered>
-        {estimatedTimes.includes(prayer) ? `${name} · ${t('prayer.estimated')}` : name}
+        {estimatedTimes.includes(prayer) ? t('settings.estimatedPrayer', { prayer: name }) : name}
       </Text>
     </View>
   );
@@ -44,4 +45,7 @@ export function TimesPreviewCard({ prayers }: { prayers: Prayer[] }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, column: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.lg },
+  column: { flex: 1 },
+});

@@ -11,6 +11,7 @@ export const settings = {
   shortMinutes: '{{minutes}} د',
   todayInCity: 'اليوم في {{city}}',
   todayAtLocation: 'اليوم في موقعك',
+  estimatedPrayer: '{{prayer}} (تقديري)',
   setLocation: 'تحديد الموقع',
   allowNotifications: 'السماح بالإشعارات',
   allowExactAlarms: 'السماح بالمنبّهات الدقيقة',

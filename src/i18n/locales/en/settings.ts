@@ -11,6 +11,7 @@ export const settings = {
   shortMinutes: '{{minutes}} min',
   todayInCity: 'Today in {{city}}',
   todayAtLocation: 'Today at your location',
+  estimatedPrayer: '{{prayer}} (estimated)',
   setLocation: 'Set location',
   allowNotifications: 'Allow notifications',
   allowExactAlarms: 'Allow exact alarms',
