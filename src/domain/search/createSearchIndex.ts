@@ -1,3 +1,4 @@
+import { memoize } from '../../content/memoize';
 import { selectCategoryDuas } from '../../content/selectCategoryDuas';
 import type { Category, DuaEntry } from '../../content/types';
 import { appendToList } from './appendToList';
@@ -25,8 +26,9 @@ export interface SearchIndex {
   vocabulary: Vocabulary;
   /** Titles and texts for the substring match, with a space on each side of each one. */
   texts: string[];
-  /** Skeletons of the Arabic and of the transliteration, each between two "|". */
-  skeletons: string[];
+  /** Derived on first use, since a query needs only those of its own script. */
+  getArabicSkeletons: () => string[];
+  getTranslitSkeletons: () => string[];
 }
 
 /** Separates the occasion, the description and the customary name in a title. */
@@ -101,7 +103,6 @@ export function createSearchIndex(duas: DuaEntry[], categories: Category[]): Sea
   const labelsByWord = indexLabels(duas, categories);
   const duaIndexesByWord = indexTexts([arabicTexts, translits, translations], duas.length);
   const words = [...labelsByWord.keys(), ...duaIndexesByWord.keys(), ...getLexicon().knownWords];
-  const arabicSkeletons = mapLines(arabicTexts, getSkeleton);
   return {
     duaCount: duas.length,
     labelsByWord,
@@ -110,8 +111,7 @@ export function createSearchIndex(duas: DuaEntry[], categories: Category[]): Sea
     texts: duas.map((_, duaIndex) =>
       removeHyphens(` ${columns.map(texts => texts[duaIndex]).join(' | ')} `),
     ),
-    skeletons: mapLines(translits, getSkeleton).map(
-      (skeleton, duaIndex) => `|${skeleton}|${arabicSkeletons[duaIndex]}|`,
-    ),
+    getArabicSkeletons: memoize(() => mapLines(arabicTexts, getSkeleton)),
+    getTranslitSkeletons: memoize(() => mapLines(translits, getSkeleton)),
   };
 }

@@ -2,6 +2,7 @@ import type { Vocabulary, VocabularyEntry } from './createVocabulary';
 import { isOneEditApart } from './isOneEditApart';
 import { keepMaximum } from './keepMaximum';
 import { listInflections } from './listInflections';
+import { isLatin } from './normalizeText';
 import { getSoundKey } from './phoneticKeys';
 
 /** Similarity, from 0 to 1, of each kind of match. */
@@ -48,7 +49,7 @@ function listFirstLetterEdits(word: string): string[] {
 
 /** Lists the words of `vocabulary` that start with `word`, or with the Arabic article and `word`. */
 export function findCompletions(word: string, vocabulary: Vocabulary): string[] {
-  return (/^[a-z0-9]/.test(word) ? [word] : [word, `ال${word}`]).flatMap(prefix =>
+  return (isLatin(word) ? [word] : [word, `ال${word}`]).flatMap(prefix =>
     vocabulary
       .getEntries(prefix)
       .filter(entry => entry.word.startsWith(prefix))

@@ -1,3 +1,5 @@
+import { isLatin } from './normalizeText';
+
 const MIN_STEM_LENGTH = 3;
 
 /** Each rule is the ending of an inflected English word and the ending of its stem. */
@@ -67,5 +69,5 @@ function listArabicInflections(word: string): string[] {
 
 /** Lists candidate forms of a normalised word. Most are not words: look them up in a vocabulary. */
 export function listInflections(word: string): string[] {
-  return /^[a-z0-9]/.test(word) ? listEnglishInflections(word) : listArabicInflections(word);
+  return isLatin(word) ? listEnglishInflections(word) : listArabicInflections(word);
 }

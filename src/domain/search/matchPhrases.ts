@@ -1,5 +1,5 @@
 import type { SearchIndex } from './createSearchIndex';
-import { removeHyphens, splitWords } from './normalizeText';
+import { isLatin, removeHyphens, splitWords } from './normalizeText';
 import { getSkeleton } from './phoneticKeys';
 
 /** Shorter skeletons occur by chance. */
@@ -28,6 +28,10 @@ function findContaining(texts: string[], substring: string): number[] {
   return indexes;
 }
 
+function getDuaSkeletons(skeleton: string, index: SearchIndex): string[] {
+  return isLatin(skeleton) ? index.getTranslitSkeletons() : index.getArabicSkeletons();
+}
+
 function getQuerySkeleton(phrase: string): string {
   return getSkeleton(phrase.replace(ASSIMILATED_ARTICLE, '$1 '));
 }
@@ -53,11 +57,12 @@ export function scoreRecitation(normalizedQuery: string, index: SearchIndex): Ma
     return new Map();
   }
   const lengthScore = Math.min(1, skeleton.length / FULL_SCORE_SKELETON_LENGTH);
+  const duaSkeletons = getDuaSkeletons(skeleton, index);
   return new Map(
-    findContaining(index.skeletons, skeleton).map(duaIndex => {
-      const duaSkeleton = index.skeletons[duaIndex] ?? '';
-      const openingBonus = duaSkeleton.includes(`|${skeleton}`) ? OPENING_BONUS : 0;
-      const wholeTextBonus = duaSkeleton.includes(`|${skeleton}|`) ? WHOLE_TEXT_BONUS : 0;
+    findContaining(duaSkeletons, skeleton).map(duaIndex => {
+      const duaSkeleton = duaSkeletons[duaIndex] ?? '';
+      const openingBonus = duaSkeleton.startsWith(skeleton) ? OPENING_BONUS : 0;
+      const wholeTextBonus = duaSkeleton === skeleton ? WHOLE_TEXT_BONUS : 0;
       return [duaIndex, lengthScore + openingBonus + wholeTextBonus];
     }),
   );
@@ -71,7 +76,7 @@ export function findRecitedFragments(normalizedQuery: string, index: SearchIndex
     for (let end = start + 1; end <= words.length; end++) {
       const skeleton = getQuerySkeleton(words.slice(start, end).join(' '));
       if (skeleton.length >= MIN_FRAGMENT_SKELETON_LENGTH) {
-        const duaIndexes = findContaining(index.skeletons, skeleton);
+        const duaIndexes = findContaining(getDuaSkeletons(skeleton, index), skeleton);
         duaIndexesByWord.slice(start, end).forEach(list => list.push(...duaIndexes));
         break;
       }

@@ -39,3 +39,8 @@ export function splitWords(normalizedText: string): string[] {
 export function removeHyphens(normalizedText: string): string {
   return normalizedText.replaceAll('-', '');
 }
+
+/** Tests whether normalised text starts with a Latin letter or a digit, not an Arabic letter. */
+export function isLatin(normalizedText: string): boolean {
+  return /^[a-z0-9]/.test(normalizedText);
+}
