@@ -9,7 +9,7 @@ test('a program is counted to its completion, which the tab then shows', async (
   await clickButton(page, 'Begin');
 
   await getCounter(page).click();
-  await expect(page.getByText('Step 2 of 2')).toBeVisible();
+  await expect(page.getByText('Step 2 of 2', { exact: true })).toBeVisible();
   await clickButton(page, 'Skip and finish');
   await clickButton(page, 'Done');
 

@@ -8,7 +8,7 @@ import { Stepper } from '../../components/ui/Stepper';
 import { useRuntime } from '../../hooks/useRuntime';
 import { MAX_REPETITION_TARGET } from '../../store/records/progressRecord';
 import { countRepetition, setRepetitionTarget, undoRepetition } from '../../tasks/progress';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { MIN_TOUCH_SIZE, spacing, useTextScales } from '../../theme';
 import { useProgress } from './useProgress';
 
 const TARGET_TEXT_WIDTH = 88;
@@ -19,6 +19,7 @@ export function RepetitionCounter({ duaId }: { duaId: string }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const isShortWindow = useIsShortWindow();
+  const { interfaceScale } = useTextScales();
   const repetitions = useProgress(duaId, progress => progress.repetitions);
   const target = useProgress(duaId, progress => progress.target);
 
@@ -40,7 +41,7 @@ export function RepetitionCounter({ duaId }: { duaId: string }): ReactElement {
             name={t('memorize.targetName')}
             value={target}
             valueText={isShortWindow ? String(target) : t('memorize.target', { target })}
-            valueWidth={isShortWindow ? TARGET_NUMBER_WIDTH : TARGET_TEXT_WIDTH}
+            valueWidth={isShortWindow ? TARGET_NUMBER_WIDTH : TARGET_TEXT_WIDTH * interfaceScale}
             min={1}
             max={MAX_REPETITION_TARGET}
             onChange={value => setRepetitionTarget(runtime, duaId, value)}
