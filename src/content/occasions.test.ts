@@ -20,7 +20,8 @@ describe('a dua whose wording is quoted from a report about another occasion', (
     ['thousand-good-deeds-tasbih', 'muslim:2698'],
     ['twenty-five-of-each-after-prayer', 'nasai:1350'],
   ])('%s has %s, the record of its occasion, first in contextRefs', (duaId, expectedRef) => {
-    expect(findDua(duaId)?.contextRefs?.[0]).toBe(expectedRef);
+    const dua = findDua(duaId);
+    expect(dua?.isWordingFromAnotherOccasion && dua.contextRefs?.[0]).toBe(expectedRef);
   });
 });
 

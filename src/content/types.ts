@@ -61,11 +61,10 @@ export interface DuaEntry {
   translation: string;
   /** Records that contain the wording, strongest first. */
   sourceRefs: [SourceRef, ...SourceRef[]];
-  /**
-   * Records that give the occasion or the count but not the wording. If `sourceRefs[0]` is about
-   * another occasion than `title`, the first is the record of the occasion.
-   */
+  /** Records that give the occasion or the count but not the wording. */
   contextRefs?: SourceRef[];
+  /** The report of the occasion, `contextRefs[0]`, names the phrase without spelling it out. */
+  isWordingFromAnotherOccasion?: true;
   grade: Grade;
   gradedBy?: Grader;
   citedCount?: number;

@@ -67,6 +67,7 @@ export const duaSchema = v.strictObject({
       "Shu'ayb al-Arna'ut",
     ]),
   ),
+  isWordingFromAnotherOccasion: v.optional(v.literal(true)),
   citedCount: v.optional(positiveInteger),
   verificationNote: english,
   verificationNoteArabic: arabicProse,

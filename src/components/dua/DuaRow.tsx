@@ -5,7 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { getOpeningPhrase } from '../../content';
 import type { Dua } from '../../content/types';
 import { useLocale } from '../../hooks/useLocale';
-import { formatSourceRef } from '../../i18n/formatSourceRef';
+import { formatCitation } from '../../i18n/formatCitation';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { Touchable } from '../ui/Touchable';
@@ -40,7 +40,7 @@ export const DuaRow = memo(function DuaRowCard({
   const label = [
     title,
     t(`sources.grades.${dua.grade}`),
-    formatSourceRef(t, dua.sourceRefs[0]),
+    formatCitation(t, dua),
     isRemoved && t('library.saved.removed'),
   ]
     .filter(Boolean)

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Dua } from '../../content/types';
-import { formatSourceRef } from '../../i18n/formatSourceRef';
+import { formatCitation } from '../../i18n/formatCitation';
 import { spacing } from '../../theme';
 import { Text } from '../ui/Text';
 import { GradeBadge } from './GradeBadge';
@@ -19,7 +19,7 @@ export function SourceLine({ dua, isCentered = false }: SourceLineProps): ReactE
     <View style={[styles.row, isCentered && styles.centered]}>
       <GradeBadge grade={dua.grade} />
       <Text variant="caption" color="textSecondary">
-        {formatSourceRef(t, dua.sourceRefs[0])}
+        {formatCitation(t, dua)}
       </Text>
     </View>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/ui/ListCard';
 import { ListRow } from '../../components/ui/ListRow';
 import type { Dua } from '../../content/types';
+import { formatCitation } from '../../i18n/formatCitation';
 import { formatSourceRef } from '../../i18n/formatSourceRef';
 import { VerificationNote } from './VerificationNote';
 
@@ -14,13 +15,13 @@ interface EvidenceCardProps {
 /** Every cited record, the grader and the verification note. */
 export function EvidenceCard({ dua, onExpandNote }: EvidenceCardProps): ReactElement {
   const { t } = useTranslation();
-  const [firstRef, ...otherRefs] = dua.sourceRefs;
+  const otherRefs = dua.sourceRefs.slice(1);
   return (
     <ListCard>
       <ListRow
         icon="book-open-variant"
         tone="gold"
-        title={formatSourceRef(t, firstRef)}
+        title={formatCitation(t, dua)}
         subtitle={otherRefs
           .map(ref => t('sources.alsoIn', { source: formatSourceRef(t, ref) }))
           .join('\n')}

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Dua } from '../../content/types';
 import type { Locale } from '../../hooks/useLocale';
+import { formatCitation } from '../../i18n/formatCitation';
 import { formatSourceRef } from '../../i18n/formatSourceRef';
 
 /** Everything that is shared, as an image or as text. It holds library content only. */
@@ -18,13 +19,13 @@ export function getCardContent(
   dua: Dua,
   includesTranslation: boolean,
 ): CardContent {
-  const [firstSource, ...otherSources] = dua.sourceRefs.map(ref => formatSourceRef(t, ref));
+  const otherSources = dua.sourceRefs.slice(1).map(ref => formatSourceRef(t, ref));
   const gradeSuffix = dua.grade === 'quranic' ? '' : ` · ${t(`sources.grades.${dua.grade}`)}`;
   return {
     title: localize(dua, 'title'),
     arabic: dua.arabic,
     translation: includesTranslation ? dua.translation : null,
-    attribution: [`${firstSource}${gradeSuffix}`, ...otherSources].join('\n'),
+    attribution: [`${formatCitation(t, dua)}${gradeSuffix}`, ...otherSources].join('\n'),
   };
 }
 

@@ -21,7 +21,6 @@ export const sources = {
     'al-Albani': 'الألباني',
     'al-Hakim': 'الحاكم',
     'al-Dhahabi': 'الذهبي',
-    'al-Haythami': 'الهيثمي',
     'al-Nawawi': 'النووي',
     'Ibn Hajar': 'ابن حجر',
     'Husayn Salim Asad': 'حسين سليم أسد',
@@ -29,6 +28,7 @@ export const sources = {
     "Shu'ayb al-Arna'ut": 'شعيب الأرناؤوط',
   },
   gradedBy: 'بحكم {{grader}}',
+  occasionAndWording: '{{occasion}}؛ واللفظ من {{source}}',
   alsoIn: 'وفي {{source}}',
   context: 'ما ورد في مناسبته أو عدده',
 } as const;

@@ -7,7 +7,6 @@ export const today = {
   nextPrayer: 'الصلاة التالية',
   nextPrayerTomorrow: 'الصلاة التالية · غدًا',
   prayed: 'صُلِّيت',
-  suggestion: 'أذكار تناسب هذا الوقت',
   countdown: {
     oneUnit: 'بعد {{duration}}',
     twoUnits: 'بعد {{hours}} و{{minutes}}',

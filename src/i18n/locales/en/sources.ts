@@ -19,15 +19,15 @@ export const sources = {
   graders: {
     'al-Albani': 'al-Albani',
     'al-Hakim': 'al-Hakim',
-    'al-Dhahabi': 'al-Dhahabi',
-    'al-Haythami': 'al-Haythami',
-    'al-Nawawi': 'al-Nawawi',
+    'al-Dhahabi': 'adh-Dhahabi',
+    'al-Nawawi': 'an-Nawawi',
     'Ibn Hajar': 'Ibn Hajar',
     'Husayn Salim Asad': 'Husayn Salim Asad',
     'al-Mundhiri': 'al-Mundhiri',
     "Shu'ayb al-Arna'ut": 'Shu‘ayb al-Arna’ut',
   },
   gradedBy: 'Graded by {{grader}}',
+  occasionAndWording: '{{occasion}}; wording from {{source}}',
   alsoIn: 'Also in {{source}}',
   context: 'On its occasion or count',
 } as const;

@@ -7,7 +7,6 @@ export const today = {
   nextPrayer: 'Next prayer',
   nextPrayerTomorrow: 'Next prayer · tomorrow',
   prayed: 'prayed',
-  suggestion: 'Remembrance for this time of day',
   countdown: {
     oneUnit: 'in {{duration}}',
     twoUnits: 'in {{hours}} {{minutes}}',
