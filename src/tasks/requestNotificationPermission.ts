@@ -1,5 +1,5 @@
 import type { Runtime } from './getRuntime';
-import { rescheduleReminders } from './rescheduleReminders';
+import { refreshDerivedState } from './refreshDerivedState';
 
 /** Prompts if the system allows it, then rebuilds the schedule. Only a user's tap may call this. */
 export async function requestNotificationPermission(runtime: Runtime): Promise<void> {
@@ -8,7 +8,7 @@ export async function requestNotificationPermission(runtime: Runtime): Promise<v
     if ((await reminderScheduler.permissionState()) === 'requestable') {
       await reminderScheduler.requestPermission();
     }
-    await rescheduleReminders(runtime);
+    await refreshDerivedState(runtime);
   } catch {
     runtime.session.reminders.setState({ hasFailed: true });
   }

@@ -2,6 +2,7 @@ import { sampleLocations } from '../../test/fakes/sampleLocations';
 import { allPrayerReminders } from '../../test/reminderSettings';
 import { startRuntime } from '../../test/startRuntime';
 import { getRuntime } from './getRuntime';
+import { requestNotificationPermission } from './requestNotificationPermission';
 import { runBackgroundRefresh } from './runBackgroundRefresh';
 
 const weatherScenario = {
@@ -41,7 +42,18 @@ describe('reminders', () => {
     expect(scheduler.pending[0].id).toBe('2027-01-11-asr');
   });
 
-  test('register the background task', async () => {
+  test('register the background task as soon as permission is granted', async () => {
+    const { runtime, services } = await startRuntime({
+      ...scenario,
+      arrange: fakes => (fakes.reminderScheduler.permission.state = 'requestable'),
+    });
+
+    await requestNotificationPermission(runtime);
+
+    expect(services.backgroundTask.task).toEqual(expect.any(Function));
+  });
+
+  test('register the background task at launch', async () => {
     const { services } = await closeApp(scenario);
 
     expect(services.backgroundTask.task).toEqual(expect.any(Function));

@@ -5,27 +5,15 @@ import { readDeviceState } from '../store/createSessionStores';
 import { queueDueBanners } from './banners';
 import { getActiveLocation } from './getActiveLocation';
 import type { Runtime } from './getRuntime';
-import { deleteExpiredPrayedMark } from './prayedMarks';
+import { refreshDerivedState } from './refreshDerivedState';
 import { refreshStaleLocation } from './refreshStaleLocation';
 import { refreshWeatherMoment } from './refreshWeatherMoment';
-import { rescheduleReminders } from './rescheduleReminders';
 import { synchronizeRecords } from './synchronizeRecords';
-import { updateBackgroundTask } from './updateBackgroundTask';
 import { watchStorageFaults } from './watchStorageFaults';
 
 /** Lets a burst of changes, such as taps on a stepper, cause one rebuild after the frame. */
 const CHANGE_DEBOUNCE_MS = 200;
 const WEATHER_INTERVAL_MINUTES = 15;
-
-/** Brings everything that derives from the settings, the location and the date up to date. */
-async function refreshDerivedState(runtime: Runtime): Promise<void> {
-  deleteExpiredPrayedMark(runtime);
-  // The background task is a best effort, so a refusal by the system is not reported.
-  await Promise.allSettled([
-    rescheduleReminders(runtime).then(() => updateBackgroundTask(runtime)),
-    refreshWeatherMoment(runtime),
-  ]);
-}
 
 function getMinuteIndex(instant: number): number {
   return Math.floor(instant / MINUTE_MS);
