@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { create as createFont } from 'fontkit';
 import { getDhikrList, getDivineNameList, getDuas } from '../content';
+import { attachAyahMarks } from '../domain/text/attachAyahMarks';
 import { ARABIC_LINE_INSET, getArabicFontSize, getTextScales } from './typography';
 
 /** iOS's largest accessibility size; Android's maximum is 2. */
@@ -9,7 +10,7 @@ const LARGEST_SYSTEM_FONT_SCALE = 3.571;
 function measureWidestWordEm() {
   const font = createFont(readFileSync('assets/fonts/Amiri-Regular.ttf'));
   const entries = [...getDuas(), ...getDhikrList(), ...getDivineNameList().names];
-  const words = new Set(entries.flatMap(({ arabic }) => arabic.split(/\s/)));
+  const words = new Set(entries.flatMap(({ arabic }) => attachAyahMarks(arabic).split(/[ \n]/)));
   return Math.max(...[...words].map(word => font.layout(word).advanceWidth)) / font.unitsPerEm;
 }
 

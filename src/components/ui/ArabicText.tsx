@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, useWindowDimensions, type TextProps } from 'react-native';
+import { attachAyahMarks } from '../../domain/text/attachAyahMarks';
 import { fonts, getArabicFontSize, useColors, useTextScales, type ColorName } from '../../theme';
 
 interface ArabicTextProps extends TextProps {
+  children: string;
   size?: number;
   color?: ColorName;
   /** Replaces the user's reading scale: 1 for ornamental text. */
@@ -18,6 +20,7 @@ export function ArabicText({
   color = 'textArabic',
   scale,
   style,
+  children,
   ...props
 }: ArabicTextProps): ReactElement {
   const colors = useColors();
@@ -34,7 +37,9 @@ export function ArabicText({
         { fontSize, lineHeight: fontSize * LINE_HEIGHT_EM, color: colors[color] },
         style,
       ]}
-    />
+    >
+      {attachAyahMarks(children)}
+    </NativeText>
   );
 }
 
