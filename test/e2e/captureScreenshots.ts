@@ -1,5 +1,9 @@
 import { getI18n } from '../../src/i18n/getI18n';
 import { openPreview, test } from './previewTest';
+import { practiceStates } from './states/practiceStates';
+import { qiblaStates } from './states/qiblaStates';
+import { readingStates } from './states/readingStates';
+import { settingsStates } from './states/settingsStates';
 import { todayStates } from './states/todayStates';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -14,7 +18,13 @@ const VARIANTS = [
   { name: 'small', language: 'en', colorScheme: 'light', textSize: 'largest', ...SMALL_PHONE },
 ] as const;
 
-const states = [...todayStates];
+const states = [
+  ...todayStates,
+  ...readingStates,
+  ...practiceStates,
+  ...qiblaStates,
+  ...settingsStates,
+];
 
 for (const { name, language, colorScheme, textSize, viewport, insets } of VARIANTS) {
   test.describe(name, () => {

@@ -11,7 +11,7 @@ import { useCalculationSettings } from '../../hooks/useCalculationSettings';
 import { useHasLeftTimeZone } from '../../hooks/useHasLeftTimeZone';
 import { useToday } from '../../hooks/usePrayerDay';
 import { SCREEN_PADDING, spacing } from '../../theme';
-import { LocationNotice } from '../today/LocationNotice';
+import { LocationNotice } from '../../components/location/LocationNotice';
 import { CalculationNote } from './CalculationNote';
 import { ColumnHeaders } from './ColumnHeaders';
 import { DayRow } from './DayRow';

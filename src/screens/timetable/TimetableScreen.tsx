@@ -11,7 +11,7 @@ import { useIsAwaitingFix } from '../../hooks/useIsAwaitingFix';
 import { useToday } from '../../hooks/usePrayerDay';
 import { useSetting } from '../../hooks/useSetting';
 import { formatLocationLabel } from '../../i18n/formatLocationLabel';
-import { AwaitingFixCard } from '../today/AwaitingFixCard';
+import { AwaitingFixCard } from '../../components/location/AwaitingFixCard';
 import { MonthSelector } from './MonthSelector';
 import { MonthTable } from './MonthTable';
 import { NoLocationCard } from './NoLocationCard';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
-import { useActiveLocation, useLocationStatus } from '../../hooks/useActiveLocation';
-import { useHasLeftTimeZone } from '../../hooks/useHasLeftTimeZone';
-import { AwaitingFixCard } from './AwaitingFixCard';
-import { LocationNotice } from './LocationNotice';
+import { useActiveLocation } from '../../hooks/useActiveLocation';
+import { useIsAwaitingFix } from '../../hooks/useIsAwaitingFix';
+import { AwaitingFixCard } from '../../components/location/AwaitingFixCard';
+import { LocationNotice } from '../../components/location/LocationNotice';
 import { NoLocationCards } from './NoLocationCards';
 import { PrayerDayCards } from './PrayerDayCards';
 import { ProgramSuggestionCard } from './ProgramSuggestionCard';
@@ -12,10 +12,7 @@ import { TodayHeader } from './TodayHeader';
 
 export function TodayScreen(): ReactElement {
   const location = useActiveLocation();
-  const status = useLocationStatus();
-  const hasLeftZone = useHasLeftTimeZone(location);
-  const isAwaitingFix =
-    location?.source === 'gps' && hasLeftZone && (status === 'locating' || status === 'idle');
+  const isAwaitingFix = useIsAwaitingFix(location);
 
   return (
     <Screen header={<TodayHeader location={location} />}>

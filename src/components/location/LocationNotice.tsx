@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ForeignZoneNote } from '../../components/location/ForeignZoneNote';
-import { Note } from '../../components/ui/Note';
+import { ForeignZoneNote } from './ForeignZoneNote';
+import { Note } from '../ui/Note';
 import type { Location } from '../../domain/location/types';
 import { useLocationStatus } from '../../hooks/useActiveLocation';
 import { useHasLeftTimeZone } from '../../hooks/useHasLeftTimeZone';
