@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
 import type { Language } from '../domain/preferences';
 
 export interface Locale {
@@ -25,6 +25,9 @@ function createLocale(language: Language): Locale {
 const ENGLISH = createLocale('en');
 const ARABIC = createLocale('ar');
 
+export const LanguageContext = createContext<Language>('en');
+
+/** Every `Text` and `Icon` calls this, so it avoids `useTranslation`, which runs a dozen hooks. */
 export function useLocale(): Locale {
-  return useTranslation().i18n.language === 'ar' ? ARABIC : ENGLISH;
+  return useContext(LanguageContext) === 'ar' ? ARABIC : ENGLISH;
 }
