@@ -11,9 +11,8 @@ const MAX_BANNER_DELAY_MS = 2 * MINUTE_MS;
  * removes earlier ones, whose "in 10 minutes" is no longer true.
  */
 export function queueDueBanners(runtime: Runtime, previousNow: Instant, now: Instant): void {
-  const dueBanners = planNotifications(runtime, Math.max(previousNow, now - MAX_BANNER_DELAY_MS))
-    .map(({ notification }) => notification)
-    .filter(notification => notification.fireAt <= now);
+  const after = Math.max(previousNow, now - MAX_BANNER_DELAY_MS);
+  const dueBanners = planNotifications(runtime, after, now).map(({ notification }) => notification);
   if (dueBanners.length > 0 || runtime.session.banners.getState().queue.length > 0) {
     runtime.session.banners.setState({ queue: dueBanners });
   }

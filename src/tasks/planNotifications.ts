@@ -56,8 +56,12 @@ function describeReminder(
   };
 }
 
-/** The reminders later than `after`, each with its text in the user's language. */
-export function planNotifications(runtime: Runtime, after: Instant): PlannedNotification[] {
+/** The reminders in the interval (`after`, `until`], each with its text in the user's language. */
+export function planNotifications(
+  runtime: Runtime,
+  after: Instant,
+  until: Instant = Infinity,
+): PlannedNotification[] {
   const location = getActiveLocation(runtime);
   if (!location) {
     return [];
@@ -70,10 +74,10 @@ export function planNotifications(runtime: Runtime, after: Instant): PlannedNoti
     offsetMin: settings.reminders.offsetMin,
     uses24HourClock: device.uses24HourClock(),
   };
-  return planReminders({ now: after, location, deviceTz: device.getTimeZone(), settings }).map(
-    reminder => ({
+  return planReminders({ now: after, location, deviceTz: device.getTimeZone(), settings })
+    .filter(({ fireAt }) => fireAt <= until)
+    .map(reminder => ({
       reminder,
       notification: { ...describeReminder(reminder, context), fireAt: reminder.fireAt },
-    }),
-  );
+    }));
 }
