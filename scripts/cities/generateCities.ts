@@ -26,6 +26,16 @@ function encodeName(city: SourceCity): string {
   return isDerivable ? '' : city.name.replace(/[^ -~]|%/gu, encodeURIComponent);
 }
 
+/** `cities` must be sorted by population. */
+function listPopulationRuns(cities: SourceCity[]): PackedCityTable['populationRuns'] {
+  const cityCounts = new Map<number, number>();
+  for (const city of cities) {
+    const population = Number(city.population.toPrecision(2));
+    cityCounts.set(population, (cityCounts.get(population) ?? 0) + 1);
+  }
+  return [...cityCounts];
+}
+
 function packCities(cities: SourceCity[]): PackedCityTable {
   const serializedAreas = cities.map(({ countryCode, tz, state }) =>
     JSON.stringify({ countryCode, tz, state } satisfies Area),
@@ -37,7 +47,7 @@ function packCities(cities: SourceCity[]): PackedCityTable {
     arabicKeys: cities.map(city => joinKeys(listArabicKeys(city))).join('\n'),
     latitudes: cities.map(city => Math.round(city.lat * COORDINATE_SCALE)),
     longitudes: cities.map(city => Math.round(city.lon * COORDINATE_SCALE)),
-    populations: cities.map(city => city.population),
+    populationRuns: listPopulationRuns(cities),
     areaIndexes: serializedAreas.map(area => uniqueAreas.indexOf(area)),
     areas: uniqueAreas.map(area => JSON.parse(area)),
     nearCityIndexes: findNearCityIndexes(cities),

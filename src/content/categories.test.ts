@@ -1,4 +1,4 @@
-import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import glyphMap from '../components/ui/iconGlyphs.json';
 import { findDuplicates, findFaults } from '../../test/content/findFaults';
 import { getCategories, getDuasInCategory } from '.';
 
@@ -16,7 +16,7 @@ test('each category has a dua', () => {
   expect(faults).toEqual([]);
 });
 
-test('each icon is a Material Design Icons name', () => {
+test('each icon is in the app’s glyph map', () => {
   expect(findFaults(categories, ({ icon }) => !(icon in glyphMap) && icon)).toEqual([]);
 });
 

@@ -1,13 +1,18 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { useColors, type ColorName } from '../../theme';
+import iconGlyphs from './iconGlyphs.json';
 
-export type IconName = MaterialDesignIconsIconName;
+// iconGlyphs.json holds the entries in use from the font package's glyph map, whose other 7,000
+// would add 0.2 MB of bytecode. To use a new icon, copy its entry.
+const MaterialDesignIcons = createIconSet(iconGlyphs, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
+
+export type IconName = keyof typeof iconGlyphs;
 
 interface IconProps {
   name: IconName;

@@ -3,9 +3,12 @@ import type { CityTable, PackedCityTable } from './types';
 let cityTable: CityTable | undefined;
 
 function loadCityTable(): CityTable {
-  const packedTable: PackedCityTable = require('./cities.json');
+  const { populationRuns, ...packedTable }: PackedCityTable = require('./cities.json');
   return {
     ...packedTable,
+    populations: populationRuns.flatMap(([population, count]) =>
+      Array<number>(count).fill(population),
+    ),
     encodedNames: packedTable.encodedNames.split('\n'),
     latinKeys: packedTable.latinKeys.split('\n'),
     arabicKeys: packedTable.arabicKeys.split('\n'),

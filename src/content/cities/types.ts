@@ -24,6 +24,7 @@ export interface CityTable {
   arabicKeys: string[];
   latitudes: number[];
   longitudes: number[];
+  /** Rounded to two significant digits, which is enough to rank by. */
   populations: number[];
   areaIndexes: number[];
   areas: Area[];
@@ -33,7 +34,11 @@ export interface CityTable {
 
 type TextColumn = 'encodedNames' | 'latinKeys' | 'arabicKeys';
 
-/** The form of cities.json. A text column is one string of lines, which takes less bytecode. */
-export type PackedCityTable = Omit<CityTable, TextColumn> & Record<TextColumn, string>;
+/**
+ * The form of cities.json, which takes less bytecode: a text column is one string of lines, and
+ * the populations are run-length encoded.
+ */
+export type PackedCityTable = Omit<CityTable, TextColumn | 'populations'> &
+  Record<TextColumn, string> & { populationRuns: [population: number, cityCount: number][] };
 
 export type CountryNames = Record<string, { en: string; ar: string }>;
