@@ -1,5 +1,7 @@
 import { getDhikrList, getDivineNameList, getDuas, getPrayerGuide } from '../../src/content';
+import ayahs from '../../src/content/ayahs.json';
 import { readCorpus } from './readCorpus';
+import { verifyAyah } from './verifyAyah';
 import { verifyDhikr } from './verifyDhikr';
 import { verifyDivineNames } from './verifyDivineNames';
 import { verifyDua } from './verifyDua';
@@ -21,6 +23,7 @@ function verifyContent(corpusDirectory: string | undefined): number {
   const faults = [
     ...getDuas().flatMap(dua => prefixFaults(dua.id, verifyDua(dua, corpus))),
     ...getDhikrList().flatMap(dhikr => prefixFaults(dhikr.id, verifyDhikr(dhikr, corpus))),
+    ...Object.entries(ayahs).flatMap(([id, ayah]) => prefixFaults(id, verifyAyah(ayah, corpus))),
     ...prefixFaults('divine-names', verifyDivineNames(getDivineNameList(), corpus)),
     ...getPrayerGuide().flatMap(rakah =>
       prefixFaults(`${rakah.school}-${rakah.prayer}`, verifyPrayerRakah(rakah, corpus)),

@@ -5,18 +5,17 @@ import { ArabicText } from '../../components/ui/ArabicText';
 import { Card } from '../../components/ui/Card';
 import { StarDivider } from '../../components/ui/StarDivider';
 import { Text } from '../../components/ui/Text';
+import ayahs from '../../content/ayahs.json';
 import { formatSourceRef } from '../../i18n/formatSourceRef';
 import { spacing } from '../../theme';
-
-const AYAH = { sourceRef: 'quran:33:42', arabic: 'وَسَبِّحُوهُ بُكْرَةً وَأَصِيلًا' } as const;
 
 export function NameCard(): ReactElement {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <ArabicText>{AYAH.arabic}</ArabicText>
+      <ArabicText>{ayahs.appName.arabic}</ArabicText>
       <Text variant="caption" color="goldText" isCentered>
-        {formatSourceRef(t, AYAH.sourceRef)}
+        {formatSourceRef(t, ayahs.appName.sourceRef)}
       </Text>
       <StarDivider />
       <Text isCentered>{t('about.name')}</Text>
