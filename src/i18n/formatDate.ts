@@ -5,8 +5,9 @@ import type { LocalDate } from '../domain/time/types';
 
 type NameList = 'weekdays' | 'months' | 'hijriMonths';
 
+/** Reads one name: `returnObjects` would translate the whole list on each call. */
 function getName(t: TFunction, list: NameList, index: number): string {
-  return t(`time.${list}`, { returnObjects: true })[index] ?? '';
+  return t(`time.${list}.${index}`, '');
 }
 
 export function formatWeekday(t: TFunction, localDate: LocalDate): string {
