@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useRuntime';
 import { useTextScales, type ColorName } from '../../theme';
@@ -11,7 +11,7 @@ interface ArabicPhraseProps {
 }
 
 /** Arabic in a list row: aligned to the right edge in both layout directions, and never truncated. */
-export function ArabicPhrase(props: ArabicPhraseProps): ReactElement {
+export const ArabicPhrase = memo(function ArabicPhraseText(props: ArabicPhraseProps): ReactElement {
   const { DirectionView } = useServices().views;
   const { interfaceScale } = useTextScales();
   return (
@@ -19,6 +19,6 @@ export function ArabicPhrase(props: ArabicPhraseProps): ReactElement {
       <ArabicText {...props} scale={interfaceScale} style={styles.phrase} />
     </DirectionView>
   );
-}
+});
 
 const styles = StyleSheet.create({ phrase: { textAlign: 'auto' } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Dua } from '../../content/types';
@@ -13,7 +13,10 @@ interface SourceLineProps {
 }
 
 /** The grade and the strongest source. */
-export function SourceLine({ dua, isCentered = false }: SourceLineProps): ReactElement {
+export const SourceLine = memo(function GradeAndSource({
+  dua,
+  isCentered = false,
+}: SourceLineProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={[styles.row, isCentered && styles.centered]}>
@@ -23,7 +26,7 @@ export function SourceLine({ dua, isCentered = false }: SourceLineProps): ReactE
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
