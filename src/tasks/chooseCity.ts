@@ -15,11 +15,11 @@ export function chooseCity(runtime: Runtime, city: City, target: LocationTarget)
     acceptedAt: services.clock.now(),
     deviceTz: services.device.getTimeZone(),
   };
+  cancelLocationRequest(runtime);
   if (target === 'home') {
     records.homeLocation.update(() => location);
     return;
   }
-  cancelLocationRequest(runtime);
   records.currentLocation.update(() => location);
   records.homeLocation.update(home => home ?? location);
 }

@@ -21,10 +21,23 @@ function needsFix(runtime: Runtime): boolean {
   );
 }
 
+/** Removes the note about a refusal once the permission has been granted in the system settings. */
+async function clearRefusal({ services, session }: Runtime): Promise<void> {
+  const permission = await services.locationSource.getPermissionState().catch(() => null);
+  if (
+    permission === 'granted' &&
+    ['denied', 'blocked'].includes(session.location.getState().status)
+  ) {
+    session.location.setState({ status: 'idle' });
+  }
+}
+
 /** Updates a GPS location without prompting. A chosen city is never replaced. */
 export async function refreshStaleLocation(runtime: Runtime): Promise<void> {
   const isLocating = runtime.session.location.getState().status === 'locating';
   if (!isLocating && runtime.records.currentLocation.getState().isLoaded && needsFix(runtime)) {
     await refreshLocation(runtime, { shouldPrompt: false });
+  } else {
+    await clearRefusal(runtime);
   }
 }

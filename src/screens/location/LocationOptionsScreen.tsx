@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LocationFailureNote } from '../../components/location/LocationFailureNote';
 import { ListCard } from '../../components/ui/ListCard';
@@ -23,9 +23,16 @@ export function LocationOptionsScreen({
   const home = useRecord('homeLocation', location => location);
   const current = useRecord('currentLocation', location => location);
   const isAwayFromHome = home && current && (home.lat !== current.lat || home.lon !== current.lon);
+  const isRequestPending = useRef(false);
 
   async function locateByGps(): Promise<void> {
+    // Android refuses a second permission request while the prompt of the first is open.
+    if (isRequestPending.current) {
+      return;
+    }
+    isRequestPending.current = true;
     const hasFix = await refreshLocation(runtime, { shouldPrompt: true, target });
+    isRequestPending.current = false;
     if (hasFix && navigation.isFocused()) {
       navigation.goBack();
     }

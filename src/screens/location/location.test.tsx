@@ -117,6 +117,61 @@ describe('city search', () => {
   });
 });
 
+describe('the location sheet', () => {
+  const link = 'LocationOptions?target=home';
+  const delayFix = ({ locationSource }) => (locationSource.delayMs = 10_000);
+
+  test('a home city chosen during a slow fix is not replaced by it', async () => {
+    const app = await renderApp({ link, arrange: delayFix });
+    await press(/^Use my/);
+    await press(/^Choose city/);
+    await typeText('City name', 'cairo');
+    await press(/^Cairo, Egypt/);
+
+    await settle(undefined, 10_000);
+
+    expect(app.readRecord('homeLocation').label).toBe('Cairo');
+  });
+
+  test('a second press during a request does not request the permission again', async () => {
+    const { services } = await renderApp({ link, arrange: delayFix });
+    const requestPermission = jest.spyOn(services.locationSource, 'requestPermission');
+
+    await press(/^Use my/);
+    await press(/^Locating/);
+
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('a refusal is no longer shown after a grant in the system settings', async () => {
+    const app = await renderApp({
+      link,
+      arrange: ({ locationSource }) => (locationSource.permission.state = 'blocked'),
+    });
+    await press(/^Use my/);
+    await press('Open phone settings');
+
+    await app.reopenAfter(() => (app.services.locationSource.permission.state = 'granted'));
+
+    expect(screen.queryByText('Open phone settings')).toBeNull();
+  });
+});
+
+test('a city kept after travel is not replaced by a fix that was under way', async () => {
+  const app = await renderApp({
+    link: 'Qibla',
+    currentLocation: london,
+    timeZone: dubai.tz,
+    arrange: ({ locationSource }) => (locationSource.delayMs = 10_000),
+  });
+  await press('Allow location');
+  await press('I am still in London');
+
+  await settle(undefined, 10_000);
+
+  expect(app.readRecord('currentLocation').label).toBe('London');
+});
+
 test('the location sheet switches back to home', async () => {
   const app = await renderApp({ homeLocation: cairo, link: 'LocationOptions?target=current' });
 
