@@ -53,6 +53,16 @@ describe('a reminder that falls due', () => {
     expect(screen.queryByText(title)).toBeNull();
   });
 
+  test('shows no banner for Dhuhr when the clock jumps to Isha', async () => {
+    const app = await renderApp({ ...scenario, now: '2027-01-11T11:00:00Z' });
+
+    await app.setNow('2027-01-11T18:05:00Z');
+
+    expect(screen.getAllByText(/ in 10 minutes$/).map(text => text.props.children)).toEqual([
+      ['Isha in 10 minutes'],
+    ]);
+  });
+
   test('opens its program when the banner is pressed', async () => {
     const app = await renderApp(scenario);
     await app.setNow('2027-01-11T17:30:00Z');
@@ -70,6 +80,24 @@ describe('a pressed notification', () => {
     await press('Close');
 
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  });
+
+  test('closes an open sheet', async () => {
+    const { services } = await renderApp({ link: 'PrayerDetail?prayer=asr' });
+
+    await settle(() => services.reminderScheduler.pressNotification('Program?programId=evening'));
+    await press('Close');
+
+    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  });
+
+  test('is not covered by an open dialog', async () => {
+    const { services } = await renderApp({ link: 'Settings' });
+    await press(/^Erase my data/);
+
+    await settle(() => services.reminderScheduler.pressNotification('Program?programId=evening'));
+
+    expect(screen.queryByText('Cancel', { includeHiddenElements: true })).toBeNull();
   });
 
   test('for a prayer returns to Today from another screen', async () => {

@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { NavigationContainerRefContext, useIsFocused } from '@react-navigation/native';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -8,15 +8,15 @@ import { StorageFaultBanner } from '../components/app/StorageFaultBanner';
 import { useRuntime } from '../hooks/useRuntime';
 import { dismissBanner } from '../tasks/banners';
 import { spacing } from '../theme';
-import { createLinkAction } from './createLinkAction';
+import { openLink } from './openLink';
 
 /** Drawn inside the focused route, because on iOS a sheet covers anything outside the navigator. */
 export function BannerLayer(): ReactElement | null {
   const runtime = useRuntime();
-  const navigation = useNavigation();
+  const navigation = useContext(NavigationContainerRefContext);
   const reminders = useStore(runtime.session.banners, state => state.queue);
   const top = useSafeAreaInsets().top + spacing.sm;
-  if (!useIsFocused()) {
+  if (!useIsFocused() || !navigation) {
     return null;
   }
   return (
@@ -29,7 +29,7 @@ export function BannerLayer(): ReactElement | null {
           message={body}
           onPress={() => {
             dismissBanner(runtime, id);
-            navigation.dispatch(createLinkAction(link));
+            openLink(navigation, link);
           }}
           onDismiss={() => dismissBanner(runtime, id)}
         />

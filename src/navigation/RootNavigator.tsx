@@ -10,7 +10,7 @@ import { useLocale } from '../hooks/useLocale';
 import { useRuntime } from '../hooks/useRuntime';
 import { useColors, useIsDark, useReduceMotion } from '../theme';
 import { BannerLayer } from './BannerLayer';
-import { createLinkAction } from './createLinkAction';
+import { openLink } from './openLink';
 import { libraryRoutes } from './routes/libraryRoutes';
 import { onboardingRoutes } from './routes/onboardingRoutes';
 import { practiceRoutes } from './routes/practiceRoutes';
@@ -48,9 +48,7 @@ export function RootNavigator(): ReactElement {
 
   useEffect(() => {
     if (isReady && !isFirstLaunch) {
-      return services.reminderScheduler.subscribeToPresses(link =>
-        navigationRef.dispatch(createLinkAction(link)),
-      );
+      return services.reminderScheduler.subscribeToPresses(link => openLink(navigationRef, link));
     }
   }, [isReady, isFirstLaunch, services, navigationRef]);
 

@@ -47,3 +47,12 @@ test('dragging the prayer sheet down closes it', async ({ page }) => {
 
   await expect(subtitle).toBeHidden();
 });
+
+test('a double tap opens the location sheet and leaves it open', async ({ page }) => {
+  await openPreview(page, { city: 'manchester' });
+
+  await page.getByRole('button', { name: /^Manchester/ }).dblclick({ delay: 40 });
+  await page.getByRole('button', { name: /^Choose city/ }).click();
+
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useRuntime';
 import { createThemedStyles, spacing, useReduceMotion } from '../../theme';
 import { Card } from './Card';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -15,12 +17,13 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** A themed modal question, shown for as long as it is mounted. */
+/** A themed modal question, shown while it is mounted and its screen has focus. */
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
   const styles = useStyles();
   const { DirectionView } = useServices().views;
   return (
     <Modal
+      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -41,6 +44,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
             <View style={styles.actions}>{children}</View>
           </Card>
         </ScrollView>
+        <DoubleTapGuard />
       </DirectionView>
     </Modal>
   );

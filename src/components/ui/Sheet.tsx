@@ -5,6 +5,7 @@ import { PanResponder, Pressable, StyleSheet, useWindowDimensions, View } from '
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, durationsMs, spacing, useReduceMotion } from '../../theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
@@ -82,6 +83,7 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
         </View>
         <ScrollBody>{children}</ScrollBody>
       </Animated.View>
+      <DoubleTapGuard />
     </View>
   );
 }
