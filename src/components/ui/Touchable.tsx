@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useLocale } from '../../hooks/useLocale';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** The name that a screen reader speaks. */
@@ -19,6 +20,7 @@ export function Touchable({ label, style, disabled, ...props }: TouchableProps):
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityLanguage={useLocale().language}
       disabled={disabled}
       {...props}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}

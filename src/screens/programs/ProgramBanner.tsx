@@ -33,7 +33,7 @@ export function ProgramBanner({ program, subtitle }: ProgramBannerProps): ReactE
           </ArabicText>
         )}
       </View>
-      <Text variant="heading" color="onGradient">
+      <Text role="heading" variant="heading" color="onGradient">
         {localize(program, 'title')}
       </Text>
       <Text variant="secondary" color="onGradientSecondary">
