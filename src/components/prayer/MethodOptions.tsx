@@ -1,65 +1,36 @@
-import type { TFunction } from 'i18next';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { getCountryName } from '../../content/cities/getCountryName';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { getCustomaryMethod } from '../../domain/prayer/getCustomaryMethod';
-import { getMethod, METHOD_IDS, type MethodId } from '../../domain/prayer/methods';
+import { METHOD_IDS } from '../../domain/prayer/methods';
 import { useActiveLocation } from '../../hooks/useActiveLocation';
-import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useRuntime';
-import { useSetting, useUpdateSettings } from '../../hooks/useSetting';
-import { Icon } from '../ui/Icon';
+import { useSetting } from '../../hooks/useSetting';
 import { ListCard } from '../ui/ListCard';
-import { RadioRow } from '../ui/RadioRow';
+import { MethodRow } from './MethodRow';
 
-function describeMethod(t: TFunction, methodId: MethodId): string {
-  const method = getMethod(methodId);
-  const fajr = method.fajrAngle;
-  if (method.ishaAngle !== undefined) {
-    return t('prayer.methodAngles', { fajr, isha: method.ishaAngle });
-  }
-  const description = t('prayer.methodInterval', {
-    fajr,
-    minutes: String(method.ishaIntervalMinutes),
-  });
-  return method.ramadanIshaIntervalMinutes
-    ? t('prayer.ramadanInterval', { description, minutes: method.ramadanIshaIntervalMinutes })
-    : description;
-}
+/** More rows than a phone shows at once. The others mount after the first frame. */
+const INITIAL_ROW_COUNT = 10;
 
 /** Every method. The one in use and the one that is customary in the user's country come first. */
 export function MethodOptions(): ReactElement {
-  const { t } = useTranslation();
-  const { language } = useLocale();
   const { device } = useServices();
   const selectedId = useSetting('method');
-  const updateSettings = useUpdateSettings();
   const countryCode = useActiveLocation()?.countryCode ?? device.getCountryCode();
   const customaryId = getCustomaryMethod(countryCode)?.method;
   // The order is fixed at mount, so that a row does not move when it is selected.
   const [methodIds] = useState(() => [
     ...new Set([selectedId, customaryId ?? selectedId, ...METHOD_IDS]),
   ]);
+  const mountedIds = useDeferredValue(methodIds, methodIds.slice(0, INITIAL_ROW_COUNT));
   return (
     <ListCard role="radiogroup">
-      {methodIds.map(method => {
-        const isCustomary = method === customaryId;
-        const description = describeMethod(t, method);
-        return (
-          <RadioRow
-            key={method}
-            title={t(`prayer.methods.${method}`)}
-            subtitle={
-              isCustomary
-                ? `${t('prayer.customaryIn', { country: getCountryName(countryCode, language) })}\n${description}`
-                : description
-            }
-            trailing={isCustomary ? <Icon name="map-marker-star-outline" color="goldText" /> : null}
-            isSelected={method === selectedId}
-            onSelect={() => updateSettings({ method })}
-          />
-        );
-      })}
+      {mountedIds.map(method => (
+        <MethodRow
+          key={method}
+          method={method}
+          isSelected={method === selectedId}
+          customaryCountryCode={method === customaryId ? countryCode : null}
+        />
+      ))}
     </ListCard>
   );
 }
