@@ -6,15 +6,15 @@ import { Text } from '../../components/ui/Text';
 import type { Location } from '../../domain/location/types';
 import { calculateNightDivisions } from '../../domain/prayer/calculateNightDivisions';
 import { calculatePrayerDay } from '../../domain/prayer/calculatePrayerDay';
-import type { PrayerDay } from '../../domain/prayer/types';
+import type { CalculationSettings, PrayerDay } from '../../domain/prayer/types';
 import { addDays } from '../../domain/time/localDate';
-import { useCalculationSettings } from '../../hooks/useCalculationSettings';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
 interface NightCardProps {
   day: PrayerDay;
   location: Location;
+  settings: CalculationSettings;
 }
 
 const DIVISIONS = [
@@ -23,10 +23,9 @@ const DIVISIONS = [
 ] as const;
 
 /** The divisions of the night in progress, which until Fajr is yesterday's, else the coming one. */
-export function NightCard({ day, location }: NightCardProps): ReactElement {
+export function NightCard({ day, location, settings }: NightCardProps): ReactElement {
   const { t } = useTranslation();
   const formatTime = useTimeFormatter();
-  const settings = useCalculationSettings();
   const isBeforeFajr = useDeviceState(({ now }) => now < day.times.fajr);
   const divisions = useMemo(
     () =>

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import type { Location } from '../../domain/location/types';
+import { calculatePrayerDay } from '../../domain/prayer/calculatePrayerDay';
 import { findNextPrayer } from '../../domain/prayer/findNextPrayer';
+import type { CalculationSettings } from '../../domain/prayer/types';
 import { useCalculationSettings } from '../../hooks/useCalculationSettings';
 import { useDeviceState } from '../../hooks/useDeviceState';
-import { usePrayerDay } from '../../hooks/usePrayerDay';
+import { useToday } from '../../hooks/usePrayerDay';
 import { EstimatedTimesNote } from './EstimatedTimesNote';
 import { NextPrayerCard } from './NextPrayerCard';
 import { NightCard } from './NightCard';
@@ -11,9 +13,17 @@ import { PrayerList } from './PrayerList';
 import { ProgramSuggestionCard } from './ProgramSuggestionCard';
 import { WeatherMomentCard } from './WeatherMomentCard';
 
-export function PrayerDayCards({ location }: { location: Location }): ReactElement {
-  const settings = useCalculationSettings();
-  const day = usePrayerDay(location);
+interface CardsProps {
+  location: Location;
+  settings: CalculationSettings;
+}
+
+const Cards = memo(function CardColumn({ location, settings }: CardsProps): ReactElement {
+  const today = useToday(location);
+  const day = useMemo(
+    () => calculatePrayerDay(today, location, settings),
+    [today, location, settings],
+  );
   const nextPrayer = useDeviceState(({ now }) => findNextPrayer(now, location, settings));
   return (
     <>
@@ -22,7 +32,12 @@ export function PrayerDayCards({ location }: { location: Location }): ReactEleme
       <EstimatedTimesNote day={day} />
       <WeatherMomentCard />
       <ProgramSuggestionCard day={day} />
-      <NightCard day={day} location={location} />
+      <NightCard day={day} location={location} settings={settings} />
     </>
   );
+});
+
+/** Today stays mounted under Settings, so a tap there must not wait for these cards. */
+export function PrayerDayCards({ location }: { location: Location }): ReactElement {
+  return <Cards location={location} settings={useDeferredValue(useCalculationSettings())} />;
 }
