@@ -19,7 +19,8 @@ export function CitySearchScreen({ navigation, route }: ScreenProps<'CitySearch'
   const { t } = useTranslation();
   const runtime = useRuntime();
   const [query, setQuery] = useState('');
-  const matches = useDeferredValue(useCitySearch(query));
+  // The typed character, the search and the rows each take a task of their own.
+  const matches = useDeferredValue(useCitySearch(useDeferredValue(query)));
   const { target } = route.params;
   const selectCity = useCallback(
     (city: CityMatch) => {
