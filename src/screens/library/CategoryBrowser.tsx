@@ -2,13 +2,11 @@ import { useScrollToTop } from '@react-navigation/native';
 import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
+import { Deferred } from '../../components/ui/Deferred';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ScrollBody } from '../../components/ui/ScrollBody';
-import type { CategoryGroup } from '../../content/types';
 import { CategorySection } from './CategorySection';
 import { NamesCard } from './NamesCard';
-
-const GROUPS: CategoryGroup[] = ['daily', 'worship', 'occasions', 'general'];
 
 interface CategoryBrowserProps {
   /** Shows that a search found nothing, in place of the entry to the 99 Names. */
@@ -40,9 +38,12 @@ export const CategoryBrowser = memo(function CategorySections({
       ) : (
         <NamesCard />
       )}
-      {GROUPS.map(group => (
-        <CategorySection key={group} group={group} />
-      ))}
+      <CategorySection group="daily" />
+      <CategorySection group="worship" />
+      <Deferred>
+        <CategorySection group="occasions" />
+        <CategorySection group="general" />
+      </Deferred>
     </ScrollBody>
   );
 });
