@@ -1,5 +1,6 @@
 export * from './colors';
 export * from './createThemedStyles';
+export * from './inkPadding';
 export * from './motion';
 export * from './radii';
 export * from './shadows';

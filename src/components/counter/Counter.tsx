@@ -94,5 +94,5 @@ export function Counter({
 const styles = StyleSheet.create({
   counter: { alignItems: 'center', justifyContent: 'center' },
   disc: { position: 'absolute', borderRadius: radii.pill, overflow: 'hidden' },
-  caption: { marginTop: -6, marginBottom: 6 },
+  caption: { transform: [{ translateY: -6 }] },
 });

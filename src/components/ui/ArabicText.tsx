@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, useWindowDimensions, type TextProps } from 'react-native';
 import { attachAyahMarks } from '../../domain/text/attachAyahMarks';
-import { fonts, getArabicFontSize, useColors, useTextScales, type ColorName } from '../../theme';
+import {
+  fonts,
+  getArabicFontSize,
+  getInkPadding,
+  useColors,
+  useTextScales,
+  type ColorName,
+  type UnspacedTextStyle,
+} from '../../theme';
 
 interface ArabicTextProps extends TextProps {
   children: string;
@@ -9,9 +17,10 @@ interface ArabicTextProps extends TextProps {
   color?: ColorName;
   /** Replaces the user's reading scale: 1 for ornamental text. */
   scale?: number;
+  style?: UnspacedTextStyle;
 }
 
-/** Stacked vowel marks are clipped on Android in a line shorter than twice the font size. */
+/** Keeps the stacked vowel marks of adjacent lines apart. */
 const LINE_HEIGHT_EM = 2.05;
 
 /** Vocalised Arabic in Amiri: centred, marked as Arabic, and never split inside a word. */
@@ -35,6 +44,7 @@ export function ArabicText({
       style={[
         styles.text,
         { fontSize, lineHeight: fontSize * LINE_HEIGHT_EM, color: colors[color] },
+        getInkPadding('amiri', fontSize),
         style,
       ]}
     >

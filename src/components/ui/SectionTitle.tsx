@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Text } from './Text';
 
 export function SectionTitle({ children }: { children: string }): ReactElement {
   return (
-    <Text role="heading" variant="label" color="textSecondary" style={styles.title}>
-      {children}
-    </Text>
+    <View style={styles.title}>
+      <Text role="heading" variant="label" color="textSecondary">
+        {children}
+      </Text>
+    </View>
   );
 }
 

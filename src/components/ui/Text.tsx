@@ -3,12 +3,14 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useLocale } from '../../hooks/useLocale';
 import {
   fonts,
+  getInkPadding,
   TAJAWAL_OFFSET_EM,
   textVariants,
   useColors,
   useTextScales,
   type ColorName,
   type TextVariant,
+  type UnspacedTextStyle,
 } from '../../theme';
 import { Span } from './Span';
 
@@ -18,6 +20,7 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
   /** Replaces the user's interface scale: 1 for text inside a fixed-size drawing. */
   scale?: number;
+  style?: UnspacedTextStyle;
 }
 
 /** Tajawal has no glyph for this ligature. */
@@ -66,6 +69,7 @@ export function Text({
           color: colors[color],
           writingDirection: direction,
         },
+        getInkPadding('tajawal', fontSize * textScale),
         isCentered && centeredStyle,
         style,
       ]}

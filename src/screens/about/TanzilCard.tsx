@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/ui/Icon';
 import { ListCard } from '../../components/ui/ListCard';
 import { ListRow } from '../../components/ui/ListRow';
@@ -32,18 +32,23 @@ export function TanzilCard(): ReactElement {
       )}
       {(!hasDisclosure || isExpanded) && (
         <DirectionView direction="ltr">
-          <Text
-            variant="caption"
-            color="textSecondary"
-            accessibilityLanguage="en"
-            style={styles.notice}
-          >
-            {TANZIL_NOTICE}
-          </Text>
+          <View style={styles.notice}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              accessibilityLanguage="en"
+              style={styles.noticeText}
+            >
+              {TANZIL_NOTICE}
+            </Text>
+          </View>
         </DirectionView>
       )}
     </ListCard>
   );
 }
 
-const styles = StyleSheet.create({ notice: { margin: spacing.lg, writingDirection: 'ltr' } });
+const styles = StyleSheet.create({
+  notice: { margin: spacing.lg },
+  noticeText: { writingDirection: 'ltr' },
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RakahDiamonds } from '../../components/prayer/RakahDiamonds';
 import { ListCard } from '../../components/ui/ListCard';
 import { ListRow } from '../../components/ui/ListRow';
@@ -27,9 +27,11 @@ export function UnitsCard({ guide }: { guide: PrayerRakah }): ReactElement {
         );
       })}
       {note ? (
-        <Text variant="secondary" color="textSecondary" style={styles.note}>
-          {note}
-        </Text>
+        <View style={styles.note}>
+          <Text variant="secondary" color="textSecondary">
+            {note}
+          </Text>
+        </View>
       ) : null}
     </ListCard>
   );

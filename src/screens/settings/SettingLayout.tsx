@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
@@ -24,9 +24,9 @@ export function SettingLayout({
     <Screen header={<ScreenHeader title={title} subtitle={subtitle} />}>
       <ScrollBody>
         {description ? (
-          <Text color="textSecondary" style={styles.description}>
-            {description}
-          </Text>
+          <View style={styles.description}>
+            <Text color="textSecondary">{description}</Text>
+          </View>
         ) : null}
         {children}
       </ScrollBody>
