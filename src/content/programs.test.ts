@@ -38,3 +38,8 @@ test.each<[ProgramId, RegExp]>([
   const steps = getProgram(programId).steps;
   expect(steps.filter(step => opening.test(findDua(step.duaId)?.arabicPlain ?? ''))).toEqual([]);
 });
+
+test('each intro note has three paragraphs: selection, omissions and counts', () => {
+  const notes = getPrograms().flatMap(program => [program.introNote, program.introNoteArabic]);
+  expect(notes.filter(note => note.split('\n\n').length !== 3)).toEqual([]);
+});

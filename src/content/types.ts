@@ -109,6 +109,7 @@ export interface Program {
   id: ProgramId;
   title: string;
   titleArabic: string;
+  /** Three paragraphs: why these steps, what is left out, and where the counts come from. */
   introNote: string;
   introNoteArabic: string;
   steps: ProgramStep[];

@@ -19,7 +19,7 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactEl
       onPress={() => onChange(!isOn)}
       trailing={
         <View style={[styles.track, isOn && styles.trackOn]}>
-          <View style={styles.thumb} />
+          <View style={[styles.thumb, isOn && styles.thumbOn]} />
         </View>
       }
     />
@@ -29,11 +29,22 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactEl
 const useStyles = createThemedStyles(colors => ({
   track: {
     width: 48,
-    padding: 3,
+    height: 28,
+    paddingHorizontal: 2,
     alignItems: 'flex-start',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.border,
+  },
+  trackOn: { alignItems: 'flex-end', borderColor: colors.primary, backgroundColor: colors.primary },
+  thumb: {
+    width: 16,
+    height: 16,
+    margin: 3,
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: { width: 22, height: 22, borderRadius: radii.pill, backgroundColor: colors.surface },
+  thumbOn: { width: 22, height: 22, margin: 0, backgroundColor: colors.onPrimary },
 }));

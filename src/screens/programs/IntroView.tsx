@@ -2,17 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
-import { SectionTitle } from '../../components/ui/SectionTitle';
-import { Text } from '../../components/ui/Text';
 import type { Program } from '../../content/types';
-import { useLocale } from '../../hooks/useLocale';
 import { useRunSummary } from '../../hooks/useRunSummary';
 import { useRuntime } from '../../hooks/useRuntime';
 import { updateRun } from '../../tasks/programRuns';
 import { spacing } from '../../theme';
+import { IntroNote } from './IntroNote';
 import { ProgramBanner } from './ProgramBanner';
 import { ProgramHeader } from './ProgramHeader';
 import { useProgramSubtitle } from './useProgramSubtitle';
@@ -26,7 +23,6 @@ export function IntroView({ program, onStart }: IntroViewProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { status } = useRunSummary(program);
-  const paragraphs = useLocale().localize(program, 'introNote').split('\n\n');
 
   function restartRun(): void {
     updateRun(runtime, program, 'restart');
@@ -55,19 +51,13 @@ export function IntroView({ program, onStart }: IntroViewProps): ReactElement {
     <Screen header={<ProgramHeader title={t('programs.introTitle')} />} footer={footer}>
       <ScrollBody clears="footer">
         <ProgramBanner program={program} subtitle={useProgramSubtitle(program)} />
-        <SectionTitle>{t('programs.noteTitle')}</SectionTitle>
-        <Card style={styles.note}>
-          {paragraphs.map(paragraph => (
-            <Text key={paragraph}>{paragraph}</Text>
-          ))}
-        </Card>
+        <IntroNote program={program} />
       </ScrollBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { gap: spacing.md },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -18,7 +18,7 @@ export const programs = {
   continueFrom: 'تابع من الذكر {{step}} من {{total}}',
   completedAt: 'اكتمل الساعة {{time}}',
   introTitle: 'قبل أن تبدأ',
-  noteTitle: 'عن اختيار الأذكار وأعدادها',
+  note: { selection: 'سبب الاختيار', omissions: 'ما تركناه', counts: 'الأعداد' },
   begin: 'ابدأ',
   restart: 'البدء من جديد',
   stepPosition: 'الذكر {{step}} من {{total}}',

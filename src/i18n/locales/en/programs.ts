@@ -10,7 +10,7 @@ export const programs = {
   continueFrom: 'Continue from step {{step}} of {{total}}',
   completedAt: 'Completed at {{time}}',
   introTitle: 'Before you begin',
-  noteTitle: 'About the selection and counts',
+  note: { selection: 'Why these', omissions: 'What is left out', counts: 'The counts' },
   begin: 'Begin',
   restart: 'Start again',
   stepPosition: 'Step {{step}} of {{total}}',
