@@ -3,15 +3,17 @@ import { StyleSheet } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import type { GradientProps } from '../../PlatformViews';
 
-const START_POINT = { x: 0, y: 0 };
-const END_POINTS = { diagonal: { x: 1, y: 1 }, vertical: { x: 0, y: 1 } };
+/** On iOS the library treats a `start` of (0, 0) as unset, and draws from (0.5, 0). */
+const AXES = {
+  diagonal: { start: { x: 0.001, y: 0 }, end: { x: 1, y: 1 } },
+  vertical: { start: { x: 0.5, y: 0 }, end: { x: 0.5, y: 1 } },
+};
 
 export function Gradient({ colors, orientation }: GradientProps): ReactElement {
   return (
     <LinearGradient
       colors={[...colors]}
-      start={START_POINT}
-      end={END_POINTS[orientation]}
+      {...AXES[orientation]}
       pointerEvents="none"
       style={StyleSheet.absoluteFill}
     />
