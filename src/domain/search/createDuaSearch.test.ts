@@ -17,6 +17,14 @@ describe('ranking', () => {
     expect(searchEntries(entries, 'rain')[2]).toBe('translation');
   });
 
+  test('one of the first three keywords ranks above a later keyword', () => {
+    const entries = [
+      { id: 'later', keywords: ['wind', 'storm', 'cloud', 'rain'] },
+      { id: 'main', keywords: ['rain', 'wind', 'storm', 'cloud'] },
+    ];
+    expect(searchEntries(entries, 'rain')).toEqual(['main', 'later']);
+  });
+
   test('equal matches are ordered by their position within their category', () => {
     const entries = [
       { id: 'unrelated', category: 'food' },
@@ -79,6 +87,15 @@ describe('the library', () => {
     },
   );
 
+  test.each([
+    ['bedtime', 'before-sleeping'],
+    ['borçtan kurtulma duası', 'debt-suffice-me-with-the-lawful'],
+    ['ayatulkursee', 'ayat-al-kursi'],
+    ['nightmear', 'after-a-bad-dream'],
+  ])('"%s" finds %s first', (query, expectedId) => {
+    expect(search(query)[0]?.id).toBe(expectedId);
+  });
+
   test.each(['ربنا اتنا', 'رَبَّنَآ ءَاتِنَا'])('"%s" finds Qur’an 2:201 first', query => {
     expect(search(query)[0]?.sourceRefs).toContain('quran:2:201');
   });
@@ -90,6 +107,9 @@ describe('the library', () => {
   test.each([
     'asdfghjkl',
     'aaaa',
+    'aaaaaaaaa',
+    'qqqqzzz',
+    'ههههههه',
     'xyzzy plugh',
     'purple monkey dishwasher',
     'dua before skydiving',

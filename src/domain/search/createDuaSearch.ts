@@ -11,7 +11,7 @@ const MIN_SCORE = 0.18;
 const MIN_SHARE_OF_BEST_SCORE = 0.5;
 /** A list shorter than this is filled with matches that reach the lower share. */
 const SHORT_LIST_LENGTH = 5;
-const SHORT_LIST_MIN_SHARE = 0.35;
+const SHORT_LIST_MIN_SHARE = 0.25;
 
 function sumScores(scoreMaps: Map<number, number>[]): Map<number, number> {
   const sums = new Map<number, number>();

@@ -10,7 +10,7 @@ import { getSkeleton } from './phoneticKeys';
 
 /** A part of a title, a keyword or a category name. */
 export interface Label {
-  kind: 'title' | 'keyword' | 'category';
+  kind: 'title' | 'mainKeyword' | 'keyword' | 'category';
   /** For a category, in its listing order. */
   duaIndexes: number[];
   /** Excludes stop words. */
@@ -33,6 +33,8 @@ export interface SearchIndex {
 
 /** Separates the occasion, the description and the customary name in a title. */
 const TITLE_PART_SEPARATOR = /[:(]/;
+/** A dua lists the keywords of its main use first. */
+const MAIN_KEYWORD_COUNT = 3;
 
 function normalizeLines(lines: string[]): string[] {
   return mapLines(
@@ -64,7 +66,8 @@ function indexLabels(duas: DuaEntry[], categories: Category[]): Map<string, Labe
   }
 
   addDuaLabels('title', dua => `${dua.title}:${dua.titleArabic}`.split(TITLE_PART_SEPARATOR));
-  addDuaLabels('keyword', dua => dua.keywords);
+  addDuaLabels('mainKeyword', dua => dua.keywords.slice(0, MAIN_KEYWORD_COUNT));
+  addDuaLabels('keyword', dua => dua.keywords.slice(MAIN_KEYWORD_COUNT));
   const indexesByDua = new Map(duas.map((dua, duaIndex) => [dua, duaIndex]));
   for (const category of categories) {
     const duaIndexes = selectCategoryDuas(duas, category).map(dua => indexesByDua.get(dua) ?? 0);

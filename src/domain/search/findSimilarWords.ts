@@ -2,6 +2,7 @@ import type { Vocabulary, VocabularyEntry } from './createVocabulary';
 import { isOneEditApart } from './isOneEditApart';
 import { keepMaximum } from './keepMaximum';
 import { listInflections } from './listInflections';
+import { listStems } from './listStems';
 import { isLatin } from './normalizeText';
 import { getSoundKey } from './phoneticKeys';
 
@@ -22,6 +23,8 @@ const MIN_TYPO_LENGTH = 4;
 /** A shorter word may only have a letter omitted or two transposed. */
 const MIN_SUBSTITUTION_LENGTH = 5;
 const MIN_DISTANT_TYPO_LENGTH = 7;
+/** Repeated letters shorten a sound key, and a shorter key is one edit from many words. */
+const MIN_DISTANT_SOUND_KEY_LENGTH = 6;
 const MAX_SUFFIX_LENGTH = 3;
 /** Bounds the cost of a word that has many corrections. */
 const MAX_INFLECTED_WORD_COUNT = 2;
@@ -79,7 +82,8 @@ function findDistantTypos(word: string, soundKey: string, entries: VocabularyEnt
     .filter(
       entry =>
         entry.word.startsWith(stem) ||
-        isOneEditApart(soundKey, entry.soundKey) ||
+        (soundKey.length >= MIN_DISTANT_SOUND_KEY_LENGTH &&
+          isOneEditApart(soundKey, entry.soundKey)) ||
         isOneEditApart(word, entry.word.slice(0, word.length)),
     )
     .map(entry => entry.word);
@@ -138,6 +142,12 @@ export function findSimilarWords(
   if (!isExact && word.length >= MIN_TYPO_LENGTH) {
     const similarity = similarities.size > 0 ? SIMILARITY.distantTypo : SIMILARITY.typo;
     addWithInflections(findTypos(word, entries, vocabulary), similarity);
+  }
+  if (similarities.size === 0) {
+    addWords(
+      listStems(word).filter(stem => vocabulary.words.has(stem)),
+      SIMILARITY.typo,
+    );
   }
   if (similarities.size === 0 && word.length >= MIN_DISTANT_TYPO_LENGTH) {
     addWords(findDistantTypos(word, soundKey, entries), SIMILARITY.distantTypo);

@@ -23,7 +23,7 @@ const COLLECTION_PATTERNS: Record<SourceCollection, RegExp> = {
 const COLLECTION_ONLY =
   /^(?:(?:sahih|sunan|jami|hadith|imam|from|al|at|an|abu|abi|ibn|صحيح|سنن|رواه|ابو|ابي|ابن)[ -])*\S+$/;
 
-const CITATION_SCORE = 3;
+const CITATION_SCORE = 4;
 /** A number without a collection may be a count, and a collection without a number a name. */
 const INCOMPLETE_CITATION_SCORE = 0.9;
 const CONTEXT_REF_FACTOR = 0.8;

@@ -2,7 +2,12 @@ import type { Label, SearchIndex } from './createSearchIndex';
 import { keepMaximum } from './keepMaximum';
 import type { Term } from './parseQuery';
 
-const LABEL_WEIGHTS: Record<Label['kind'], number> = { title: 1, keyword: 0.95, category: 0.7 };
+const LABEL_WEIGHTS: Record<Label['kind'], number> = {
+  title: 1,
+  mainKeyword: 1,
+  keyword: 0.9,
+  category: 0.7,
+};
 const TEXT_WEIGHT = 0.4;
 /** Share of its weight that a word keeps in a label whose other words are not in the query. */
 const PARTIAL_LABEL_FACTOR = 0.55;
@@ -50,7 +55,7 @@ function matchTerm(term: Term, recitingDuaIndexes: number[], index: SearchIndex)
 
 /** Returns the weight of `label` for its dua at `position`; a category favours its first duas. */
 function getLabelWeight(label: Label, position: number): number {
-  return LABEL_WEIGHTS[label.kind] + (label.kind === 'category' ? 0.25 / (1 + position / 3) : 0);
+  return LABEL_WEIGHTS[label.kind] + (label.kind === 'category' ? 0.4 / (1 + position / 3) : 0);
 }
 
 interface LabelMatch {
