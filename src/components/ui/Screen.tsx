@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useTabBarClearance';
 import { createThemedStyles, SCREEN_PADDING, spacing, useIsDark } from '../../theme';
@@ -29,7 +29,14 @@ export function Screen({ header, footer, background, children }: ScreenProps): R
       <FocusedStatusBar />
       {background}
       {header}
-      <View style={styles.body}>{children}</View>
+      {/* An edge-to-edge Android window is not resized. On iOS a list adjusts its own insets. */}
+      <KeyboardAvoidingView
+        enabled={Platform.OS === 'android'}
+        behavior="padding"
+        style={styles.body}
+      >
+        {children}
+      </KeyboardAvoidingView>
       {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
     </View>
   );
