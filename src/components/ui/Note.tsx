@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useColors } from '../../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 
@@ -33,10 +34,10 @@ export function Note({
     <View style={[styles.note, { backgroundColor: colors[tint] }]}>
       <View style={styles.body}>
         <Icon name={icon} size={20} color={content} />
-        <View aria-live="polite" style={styles.text}>
+        <LiveRegion style={styles.text}>
           {title ? <Text variant="label">{title}</Text> : null}
           {message ? <Text variant="secondary">{message}</Text> : null}
-        </View>
+        </LiveRegion>
       </View>
       {actions.length > 0 && (
         <View style={styles.actions}>

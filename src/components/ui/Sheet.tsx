@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PanResponder, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  PanResponder,
+  Pressable,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, durationsMs, spacing, useReduceMotion } from '../../theme';
@@ -60,7 +67,9 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
-    <View aria-modal onAccessibilityEscape={closeSheet} style={styles.container}>
+    // Fabric would flatten this view and drop VoiceOver's escape gesture.
+    <View collapsable={false} onAccessibilityEscape={closeSheet} style={styles.container}>
+      <StatusBar barStyle="light-content" />
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
         <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
       </Animated.View>

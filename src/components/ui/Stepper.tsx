@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 
 interface StepperProps {
@@ -35,9 +36,11 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="label" isCentered aria-live="polite" style={{ width: valueWidth }}>
-        {valueText}
-      </Text>
+      <LiveRegion style={{ width: valueWidth }}>
+        <Text variant="label" isCentered>
+          {valueText}
+        </Text>
+      </LiveRegion>
       <IconButton
         icon="plus"
         label={t('common.increase', { name })}

@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { Deferred } from '../../components/ui/Deferred';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { LiveRegion } from '../../components/ui/LiveRegion';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { CategorySection } from './CategorySection';
 import { NamesCard } from './NamesCard';
@@ -28,13 +29,13 @@ export const CategoryBrowser = memo(function CategorySections({
       keyboardDismissMode="on-drag"
     >
       {hasNoMatch ? (
-        <View aria-live="polite">
+        <LiveRegion>
           <EmptyState
             icon="magnify"
             title={t('library.search.noMatch.title')}
             message={t('library.search.noMatch.message')}
           />
-        </View>
+        </LiveRegion>
       ) : (
         <NamesCard />
       )}

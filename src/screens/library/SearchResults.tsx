@@ -1,9 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DuaList } from '../../components/dua/DuaList';
 import { DuaRow } from '../../components/dua/DuaRow';
+import { LiveRegion } from '../../components/ui/LiveRegion';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import type { Dua } from '../../content/types';
 import { spacing } from '../../theme';
@@ -28,9 +29,9 @@ export const SearchResults = memo(function SearchResultList({
       data={duas}
       renderItem={({ item }) => <DuaRow dua={item} query={query} />}
       ListHeaderComponent={
-        <View aria-live="polite" style={styles.count}>
+        <LiveRegion style={styles.count}>
           <SectionTitle>{t('library.duaCount', { count: duas.length })}</SectionTitle>
-        </View>
+        </LiveRegion>
       }
     />
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/ui/IconButton';
+import { LiveRegion } from '../../components/ui/LiveRegion';
 import { Text } from '../../components/ui/Text';
 import { addMonths, parseLocalDate } from '../../domain/time/localDate';
 import type { LocalDate } from '../../domain/time/types';
@@ -27,14 +28,14 @@ export function MonthSelector({ firstDate, onChange }: MonthSelectorProps): Reac
         label={t('timetable.previousMonth')}
         onPress={() => onChange(addMonths(firstDate, -1))}
       />
-      <View aria-live="polite" style={styles.titles}>
+      <LiveRegion style={styles.titles}>
         <Text role="heading" variant="bodyStrong" isCentered>
           {`${formatMonthName(t, month)} ${year}`}
         </Text>
         <Text variant="caption" color="goldText" scale={1} isCentered>
           {hijriMonths}
         </Text>
-      </View>
+      </LiveRegion>
       <IconButton
         icon="chevron-right"
         label={t('timetable.nextMonth')}
