@@ -33,7 +33,6 @@ export function PrayerRemindersSettingScreen(): ReactElement {
 
   return (
     <SettingLayout title={t('settings.prayerReminders.title')}>
-      <ReminderNotes />
       <ListCard>
         <SwitchRow
           icon="bell-outline"
@@ -53,6 +52,8 @@ export function PrayerRemindersSettingScreen(): ReactElement {
           />
         ))}
       </ListCard>
+      {/* Below the switches, so that a note appearing does not move them. */}
+      <ReminderNotes />
       <ReminderOffsetCard />
       <ReminderStatusCard />
     </SettingLayout>
