@@ -62,6 +62,16 @@ test('check 9: Umm al-Qura in Ramadan sets Isha 120 minutes after Maghrib', asyn
   expect(readMinuteOfDay('Isha') - readMinuteOfDay('Maghrib')).toBe(120);
 });
 
+test('check 9: a Hijri offset of −1 on 1 Ramadan leaves Isha 120 minutes after Maghrib', async () => {
+  await renderApp({
+    now: '2027-02-08T09:00:00Z',
+    currentLocation: sampleLocations.makkah,
+    settings: { method: 'UmmAlQura', hijriOffset: -1 },
+  });
+
+  expect(readMinuteOfDay('Isha') - readMinuteOfDay('Maghrib')).toBe(120);
+});
+
 // The calculated Isha on this date is 00:35.
 test('check 10: at 23:00 with Isha at 00:40, the next prayer is Isha', async () => {
   await renderApp({ now: '2027-05-16T23:00:00+01:00', settings: { corrections: { isha: 5 } } });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { press, renderApp } from '../../../test/renderApp';
-import { findDua } from '../../content';
+import { findDua, getDuas } from '../../content';
 
 const DUA_IDS = ['setting-out-on-a-journey', 'on-waking', 'rabbi-zidni-ilma'];
 const EMPTY_SENTENCE = 'Save a dua to see it here.';
@@ -27,6 +27,20 @@ test('lists duas in saved order, not in library order', async () => {
   await openSaved(DUA_IDS);
 
   expect(listToggleNames()).toEqual(DUA_IDS.map(getToggleName));
+});
+
+test('a saved dua opens after a restart with the library in another order', async () => {
+  const app = await renderApp({ link: 'DuaDetail?duaId=on-waking' });
+  await press('Save', 'checkbox');
+
+  await app.restart(() => {
+    getDuas().reverse();
+    app.services.reminderScheduler.launchLink = 'Saved';
+  });
+  await press(new RegExp(`^${findDua('on-waking').title},`));
+  getDuas().reverse();
+
+  expect(screen.getByText(findDua('on-waking').translation)).toBeOnTheScreen();
 });
 
 test('unsaving removes the record at once and lowers the count', async () => {
