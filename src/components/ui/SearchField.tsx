@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import {
   createThemedStyles,
@@ -40,7 +40,10 @@ export function SearchField({ label, onFocus, ...props }: SearchFieldProps): Rea
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.primary}
+        // Android fills a selection with this colour at full opacity; iOS makes it translucent.
+        selectionColor={Platform.OS === 'android' ? colors.primaryFaint : colors.primary}
+        selectionHandleColor={colors.primary}
+        cursorColor={colors.primary}
         keyboardAppearance={useIsDark() ? 'dark' : 'light'}
         allowFontScaling={false}
         autoCapitalize="none"
