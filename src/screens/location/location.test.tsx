@@ -157,6 +157,29 @@ describe('the location sheet', () => {
   });
 });
 
+describe('the prayer sheet after travel', () => {
+  const scenario = { link: 'PrayerDetail?prayer=asr', currentLocation: london, timeZone: dubai.tz };
+
+  test('shows no window while a fix is awaited', async () => {
+    await renderApp({
+      ...scenario,
+      currentLocation: { ...london, source: 'gps' },
+      arrange({ locationSource }) {
+        locationSource.permission.state = 'granted';
+        locationSource.delayMs = 10_000;
+      },
+    });
+
+    expect(screen.queryByText('Begins')).toBeNull();
+  });
+
+  test('says whose time its window is in', async () => {
+    await renderApp(scenario);
+
+    expect(screen.getByText(/London/)).toBeOnTheScreen();
+  });
+});
+
 test('a city kept after travel is not replaced by a fix that was under way', async () => {
   const app = await renderApp({
     link: 'Qibla',

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ForeignZoneNote } from '../../components/location/ForeignZoneNote';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { getPrayerRakah } from '../../content';
 import { useActiveLocation } from '../../hooks/useActiveLocation';
+import { useIsAwaitingFix } from '../../hooks/useIsAwaitingFix';
 import { useToday } from '../../hooks/usePrayerDay';
 import { useSchool } from '../../hooks/useSchool';
 import { formatPrayerName, isJumuah } from '../../i18n/formatPrayerName';
@@ -17,6 +19,7 @@ export function PrayerDetailScreen({ route }: ScreenProps<'PrayerDetail'>): Reac
   const { prayer } = route.params;
   const { t } = useTranslation();
   const location = useActiveLocation();
+  const isAwaitingFix = useIsAwaitingFix(location);
   const today = useToday(location);
   const school = useSchool();
   const guide = getPrayerRakah(prayer, school);
@@ -26,7 +29,12 @@ export function PrayerDetailScreen({ route }: ScreenProps<'PrayerDetail'>): Reac
       title={formatPrayerName(t, prayer, today)}
       subtitle={t('prayer.detail.school', { school: t(`prayer.schools.${school}`) })}
     >
-      {location && <WindowCard prayer={prayer} guide={guide} location={location} />}
+      {location && !isAwaitingFix && (
+        <>
+          <ForeignZoneNote location={location} />
+          <WindowCard prayer={prayer} guide={guide} location={location} />
+        </>
+      )}
       {jumuahGuide && (
         <>
           <SectionTitle>{t('prayer.detail.jumuahUnits')}</SectionTitle>
