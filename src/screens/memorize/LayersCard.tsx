@@ -11,7 +11,7 @@ import { useLayerState } from './useLayerState';
 import { useScrollToWord } from './useScrollToWord';
 
 export function LayersCard({ dua }: { dua: Dua }): ReactElement {
-  const { layers, hiddenLayers, maskedLayer, words, revealedCount } = useLayerState(dua);
+  const { layers, hiddenLayers, maskedLayer, revealedCount } = useLayerState(dua);
   const { scrollProps, contentRef, wordRef } = useScrollToWord(revealedCount);
   const renderedLayers = layers.filter(
     layer => layer === maskedLayer || !hiddenLayers.includes(layer),
@@ -26,12 +26,7 @@ export function LayersCard({ dua }: { dua: Dua }): ReactElement {
               <Fragment key={layer}>
                 {index === 1 && <StarDivider />}
                 {layer === maskedLayer ? (
-                  <MaskedText
-                    layer={layer}
-                    words={words}
-                    revealedCount={revealedCount}
-                    nextWordRef={wordRef}
-                  />
+                  <MaskedText dua={dua} layer={layer} nextWordRef={wordRef} />
                 ) : (
                   <LayerText>{dua[layer]}</LayerText>
                 )}

@@ -1,76 +1,13 @@
-import { Fragment, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AYAH_MARKER, type Word } from '../../domain/memorize/splitWords';
-import type { TextLayer } from '../../domain/preferences';
-import { useLocale } from '../../hooks/useLocale';
+import { memo, type ReactElement } from 'react';
 import { useServices } from '../../hooks/useRuntime';
-import { spacing } from '../../theme';
-import { MaskedWord } from './MaskedWord';
+import { MaskedWordList, type MaskedWordListProps } from './MaskedWordList';
 
-interface MaskedTextProps {
-  layer: TextLayer;
-  words: Word[];
-  revealedCount: number;
-  /** Receives the first hidden word. */
-  nextWordRef: Ref<View>;
-}
-
-/** A layer with its first `revealedCount` words shown. A screen reader gets only those words. */
-export function MaskedText({
-  layer,
-  words,
-  revealedCount,
-  nextWordRef,
-}: MaskedTextProps): ReactElement {
-  const { t } = useTranslation();
-  const { language } = useLocale();
+/** Memoised, because rendering a `DirectionView` can render every view inside it. */
+export const MaskedText = memo(function MaskedTextView(props: MaskedWordListProps): ReactElement {
   const { DirectionView } = useServices().views;
-  const isArabic = layer === 'arabic';
-  const textLanguage = isArabic ? 'ar' : 'en';
-  const revealedText = words
-    .slice(0, revealedCount)
-    .map(word => word.text)
-    .join(' ');
   return (
-    <DirectionView direction={isArabic ? 'rtl' : 'ltr'}>
-      <View
-        accessible
-        role="group"
-        aria-label={
-          revealedText || t('memorize.hiddenLayer', { layer: t(`memorize.layers.${layer}`) })
-        }
-        accessibilityLanguage={revealedText ? textLanguage : language}
-        style={styles.words}
-      >
-        {words.map((word, index) => {
-          const isNext = index === revealedCount;
-          const hiddenState = isNext ? 'next' : 'hidden';
-          return (
-            <Fragment key={index}>
-              <MaskedWord
-                ref={isNext ? nextWordRef : undefined}
-                layer={layer}
-                text={word.text}
-                state={index < revealedCount ? 'revealed' : hiddenState}
-              />
-              {word.endsAyah && <MaskedWord layer={layer} text={AYAH_MARKER} state="revealed" />}
-              {word.endsPassage && <View style={styles.lineBreak} />}
-            </Fragment>
-          );
-        })}
-      </View>
+    <DirectionView direction={props.layer === 'arabic' ? 'rtl' : 'ltr'}>
+      <MaskedWordList {...props} />
     </DirectionView>
   );
-}
-
-const styles = StyleSheet.create({
-  // The negative margin makes room for the spaces around the widest word.
-  words: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    marginHorizontal: -spacing.sm,
-  },
-  lineBreak: { width: '100%' },
 });
