@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from '../../components/ui/Text';
@@ -29,7 +29,12 @@ const ROW_COLORS = {
 const MAX_TIME_WIDTH = 50;
 
 /** A 12-hour time has no am or pm, as in a printed timetable; the spoken label has it. */
-export function DayRow({ day, tz, isToday, onLayout }: DayRowProps): ReactElement {
+export const DayRow = memo(function DayRowView({
+  day,
+  tz,
+  isToday,
+  onLayout,
+}: DayRowProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const scale = useColumnScale(MAX_TIME_WIDTH);
@@ -93,7 +98,7 @@ export function DayRow({ day, tz, isToday, onLayout }: DayRowProps): ReactElemen
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: ROW_PADDING, paddingVertical: spacing.sm, borderRadius: radii.md },

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ForeignZoneNote } from '../../components/location/ForeignZoneNote';
@@ -26,7 +26,10 @@ interface MonthTableProps {
 const ROW_HEIGHTS_ABOVE_TODAY = 1.7;
 const STICKY_HEADER_INDICES = [1];
 
-export function MonthTable({ location, firstDate }: MonthTableProps): ReactElement {
+export const MonthTable = memo(function MonthTableView({
+  location,
+  firstDate,
+}: MonthTableProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday(location);
   const settings = useCalculationSettings();
@@ -44,9 +47,9 @@ export function MonthTable({ location, firstDate }: MonthTableProps): ReactEleme
     scrollView.current?.scrollTo({ y: hasLeftZone ? 0 : todayOffset, animated: false });
   }, [todayOffset, hasLeftZone]);
 
-  function handleTodayLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  const handleTodayLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     setTodayOffset(Math.max(layout.y - ROW_HEIGHTS_ABOVE_TODAY * layout.height, 0));
-  }
+  }, []);
 
   return (
     <>
@@ -82,7 +85,7 @@ export function MonthTable({ location, firstDate }: MonthTableProps): ReactEleme
       </ScrollView>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   margins: { gap: spacing.xs, paddingHorizontal: SCREEN_PADDING },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
@@ -24,6 +24,8 @@ export function TimetableScreen(): ReactElement {
   const currentFirstDate = addMonths(useToday(location), 0);
   const [selectedFirstDate, setSelectedFirstDate] = useState<LocalDate | null>(null);
   const firstDate = selectedFirstDate ?? currentFirstDate;
+  // The screen's frame and the month's name do not wait for the rows.
+  const tableFirstDate = useDeferredValue<LocalDate | null>(firstDate, null);
 
   if (!location || isAwaitingFix) {
     return (
@@ -51,7 +53,9 @@ export function TimetableScreen(): ReactElement {
       }
       footer={<MonthSelector firstDate={firstDate} onChange={setSelectedFirstDate} />}
     >
-      <MonthTable key={firstDate} location={location} firstDate={firstDate} />
+      {tableFirstDate && (
+        <MonthTable key={tableFirstDate} location={location} firstDate={tableFirstDate} />
+      )}
     </Screen>
   );
 }
