@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../../components/ui/Deferred';
 import { AppSection } from './AppSection';
 import { DisplaySection } from './DisplaySection';
 import { LocationSection } from './LocationSection';
@@ -14,10 +15,12 @@ export function SettingsScreen(): ReactElement {
     <SettingLayout title={t('settings.title')}>
       <PrayerSection />
       <RemindersSection />
-      <LocationSection />
-      <DisplaySection />
-      <WeatherSection />
-      <AppSection />
+      <Deferred>
+        <LocationSection />
+        <DisplaySection />
+        <WeatherSection />
+        <AppSection />
+      </Deferred>
     </SettingLayout>
   );
 }
