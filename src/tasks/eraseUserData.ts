@@ -9,6 +9,8 @@ export async function eraseUserData(runtime: Runtime): Promise<void> {
   await runtime.reminderQueue;
   await synchronizeRecords(runtime);
   await services.storage.clear();
+  // After travel, Today answers the first cancellation with a new request.
+  cancelLocationRequest(runtime);
   Object.values(records).forEach(record => record.reset());
   session.banners.setState({ queue: [] });
   session.tasbeeh.setState(session.tasbeeh.getInitialState());

@@ -231,6 +231,20 @@ describe('travel with a GPS location', () => {
     expect(countPrayerRows()).toBe(0);
   });
 
+  test('stores no fix that arrives after the data is erased', async () => {
+    const app = await flyToDubai(source => (source.delayMs = 10_000));
+    const { storage } = app.services;
+    const clearStorage = storage.clear;
+    storage.clear = () => new Promise(resolve => setTimeout(resolve, 100)).then(clearStorage);
+    await press('Settings');
+    await press(/^Erase my data/);
+    await press('Erase everything');
+
+    await settle(undefined, 10_000);
+
+    expect(app.readRecord('currentLocation')).toBeUndefined();
+  });
+
   test('ends the wait at the timeout with the last times under their name', async () => {
     await flyToDubai(source => (source.delayMs = 10 * FIX_TIMEOUT_MS));
 
