@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 
-export function Divider(): ReactElement {
+export const Divider = memo(function DividerLine(): ReactElement {
   return <View style={useStyles().line} />;
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   line: { height: 1, backgroundColor: colors.border },
