@@ -85,3 +85,20 @@ test('the tasbeeh counts 100 fast taps anywhere and forgets them on reload', asy
 
   await expect(getCounter(page)).toHaveAccessibleName('Count, 0 of 33');
 });
+
+for (const { language, open, close } of [
+  { language: 'en', open: 'Tasbeeh', close: 'Close' },
+  { language: 'ar', open: 'المسبحة', close: 'إغلاق' },
+]) {
+  test(`the tasbeeh opens with its selected chip in view (${language})`, async ({ page }) => {
+    const selectedChip = page.getByRole('radio', { checked: true });
+    await openPreview(page, { screen: 'Tasbeeh', language });
+    await expect(selectedChip).toBeInViewport({ ratio: 1 });
+    await page.getByRole('radio').nth(6).click();
+    await clickButton(page, close);
+
+    await clickButton(page, open);
+
+    await expect(selectedChip).toBeInViewport({ ratio: 1 });
+  });
+}

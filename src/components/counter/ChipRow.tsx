@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { SCREEN_PADDING, spacing } from '../../theme';
 
 /** The scrolling row of `Chip`s between the header and the text of a counting screen. */
-export function ChipRow(props: ScrollViewProps): ReactElement {
+export function ChipRow(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
       horizontal
