@@ -1,10 +1,6 @@
 import { getI18n } from '../../src/i18n/getI18n';
 import { openPreview, test } from './previewTest';
-import { practiceStates } from './states/practiceStates';
-import { qiblaStates } from './states/qiblaStates';
-import { readingStates } from './states/readingStates';
-import { settingsStates } from './states/settingsStates';
-import { todayStates } from './states/todayStates';
+import { allStates } from './states/allStates';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_DURATION_MS = 600;
@@ -18,19 +14,11 @@ const VARIANTS = [
   { name: 'small', language: 'en', colorScheme: 'light', textSize: 'largest', ...SMALL_PHONE },
 ] as const;
 
-const states = [
-  ...todayStates,
-  ...readingStates,
-  ...practiceStates,
-  ...qiblaStates,
-  ...settingsStates,
-];
-
 for (const { name, language, colorScheme, textSize, viewport, insets } of VARIANTS) {
   test.describe(name, () => {
     test.use({ viewport, colorScheme });
 
-    for (const { name: stateName, query, prepare } of states) {
+    for (const { name: stateName, query, prepare } of allStates) {
       test(stateName, async ({ page, context }) => {
         const session = await context.newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });

@@ -12,6 +12,10 @@ export async function openPreview(page: Page, query: PreviewQuery = {}) {
   ]);
   await page.goto(`/app?${new URLSearchParams(entries)}`);
   await page.getByRole('button').last().waitFor();
+  if (query.screen) {
+    // The link opens after Today's first frame. The document's title is the focused route's name.
+    await expect(page).toHaveTitle(String(query.screen).replace(/^Tabs\/|\?.*/g, ''));
+  }
 }
 
 /** Playwright's `test`, failing on any console error, uncaught error or outside request. */

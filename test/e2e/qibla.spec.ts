@@ -54,7 +54,11 @@ test('every time fits its column at 320 points with the largest text', async ({ 
 
   const overflowingTimes = await cells.evaluateAll(elements =>
     elements
-      .filter(cell => cell.scrollWidth > cell.clientWidth || cell.clientHeight > 30)
+      .filter(
+        cell =>
+          cell.scrollWidth > cell.clientWidth ||
+          cell.clientHeight >= 2 * parseFloat(cell.style.lineHeight),
+      )
       .map(cell => cell.textContent),
   );
 
