@@ -9,6 +9,7 @@ import { SectionTitle } from '../../components/ui/SectionTitle';
 import type { Dua } from '../../content/types';
 import { spacing } from '../../theme';
 import type { SearchResult } from './useDuaSearch';
+import { useGradualRows } from './useGradualRows';
 
 /** Memoised, so that a keystroke's own render skips the list. */
 export const SearchResults = memo(function SearchResultList({
@@ -26,7 +27,7 @@ export const SearchResults = memo(function SearchResultList({
       clears="tabBar"
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
-      data={duas}
+      data={useGradualRows(duas)}
       renderItem={({ item }) => <DuaRow dua={item} query={query} />}
       ListHeaderComponent={
         <LiveRegion style={styles.count}>
