@@ -10,7 +10,7 @@ function getName(t: TFunction, list: NameList, index: number): string {
   return t(`time.${list}.${index}`, '');
 }
 
-export function formatWeekday(t: TFunction, localDate: LocalDate): string {
+function formatWeekday(t: TFunction, localDate: LocalDate): string {
   return getName(t, 'weekdays', getWeekday(localDate));
 }
 

@@ -1,15 +1,26 @@
 import type { ZonedCoordinates } from '../location/types';
+import { addDays } from '../time/localDate';
 import type { Instant } from '../time/types';
-import { listPrayerOccurrences } from './listPrayerOccurrences';
-import type { CalculationSettings, PrayerOccurrence } from './types';
+import { getLocalDate } from '../time/zone';
+import { calculatePrayerDays } from './calculatePrayerDays';
+import { PRAYERS, type CalculationSettings, type PrayerOccurrence } from './types';
 
-/** The earliest prayer that is later than `now`. Sunrise is not a prayer. */
+/** Yesterday's Isha can fall after midnight. */
+const DAY_OFFSETS = [-1, 0, 1];
+
+/** The earliest prayer later than `now`. Sunrise is not a prayer; on a tie Isha precedes Fajr. */
 export function findNextPrayer(
   now: Instant,
   location: ZonedCoordinates,
   settings: CalculationSettings,
 ): PrayerOccurrence {
-  const occurrence = listPrayerOccurrences(now, location, settings).find(({ time }) => time > now);
+  const today = getLocalDate(now, location.tz);
+  const localDates = DAY_OFFSETS.map(dayOffset => addDays(today, dayOffset));
+  const occurrence = calculatePrayerDays(localDates, location, settings)
+    .flatMap(({ localDate, times }) =>
+      PRAYERS.map(prayer => ({ prayer, time: times[prayer], localDate })),
+    )
+    .find(({ time }) => time > now);
   if (!occurrence) {
     throw new RangeError(`No prayer after now=${now} in tz "${location.tz}"`);
   }
