@@ -38,7 +38,7 @@ function createAreaKeys(): AreaKeys[] {
       return country;
     }
     const stateCode = state.toLowerCase();
-    const stateName = toCityKey(STATE_NAMES[state] ?? state);
+    const stateName = toCityKey(STATE_NAMES[state]?.en ?? state);
     // A state and then its country, as in "springfield, il, usa".
     const combinedNames = countryNames.flatMap(name => [stateCode + name, stateName + name]);
     return {

@@ -30,7 +30,7 @@ test("every city's first key is the key of its displayed name", () => {
 
 test('no two cities have the same description', () => {
   const descriptions = cities.map(city =>
-    [toCityKey(city.name), city.countryCode, city.region, city.nearCity].join(),
+    [toCityKey(city.name), city.countryCode, city.region?.en, city.nearCity].join(),
   );
   expect(new Set(descriptions).size).toBe(cities.length);
 });

@@ -33,7 +33,7 @@ export function getCityMatch(index: number): CityMatch {
   const nearCityIndex = table.nearCityIndexes[index];
   return {
     ...getCity(index),
-    region: (state && STATE_NAMES[state]) ?? null,
+    region: (state && STATE_NAMES[state]) || null,
     nearCity: nearCityIndex === undefined ? null : getCity(nearCityIndex).name,
   };
 }

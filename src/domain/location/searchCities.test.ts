@@ -37,7 +37,10 @@ test.each([
 test.each(['springfield il', 'Springfield, Illinois', 'springfield, IL, USA'])(
   '"%s" selects the state',
   text => {
-    expect(searchCities(text)[0]).toMatchObject({ name: 'Springfield', region: 'Illinois' });
+    expect(searchCities(text)[0]).toMatchObject({
+      name: 'Springfield',
+      region: { en: 'Illinois' },
+    });
   },
 );
 

@@ -1,3 +1,4 @@
+import type { Language } from '../preferences';
 import type { Instant, TimeZone } from '../time/types';
 
 /** Degrees, north and east positive. */
@@ -19,7 +20,7 @@ export interface City extends ZonedCoordinates {
 
 export interface CityMatch extends City {
   /** The state's name for a city in the United States, otherwise null. */
-  region: string | null;
+  region: Record<Language, string> | null;
   /** A city close by, where the name, `region` and country are those of another city too. */
   nearCity: string | null;
 }

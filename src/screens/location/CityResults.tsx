@@ -17,7 +17,7 @@ interface CityResultsProps {
 
 function describeCity(t: TFunction, city: CityMatch, language: Language): string {
   const nearCity = city.nearCity && t('location.search.near', { city: city.nearCity });
-  return [getCountryName(city.countryCode, language), city.region, nearCity]
+  return [getCountryName(city.countryCode, language), city.region?.[language], nearCity]
     .filter(Boolean)
     .join(' · ');
 }

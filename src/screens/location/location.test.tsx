@@ -94,6 +94,14 @@ describe('city search', () => {
     expect(screen.getByText('United States · Illinois')).toBeOnTheScreen();
   });
 
+  test('names the country and state in Arabic', async () => {
+    await renderApp({ link, settings: { language: 'ar' } });
+
+    await typeText('اسم المدينة', 'springfield');
+
+    expect(screen.getByText('الولايات المتحدة · إلينوي')).toBeOnTheScreen();
+  });
+
   test('a chosen city also becomes home when home is unset', async () => {
     const app = await renderApp({ link });
 
