@@ -93,3 +93,15 @@ test('the image of the longest dua is whole, opaque and within the height limit'
   expect(height).toBeLessThan(MAX_IMAGE_HEIGHT_PIXELS);
   expect((await image.stats()).isOpaque).toBe(true);
 });
+
+test('results keep up with fast typing that grows and shrinks the list', async ({ page }) => {
+  await openPreview(page, { screen: 'Tabs/Library' });
+  const searchBox = page.getByRole('searchbox');
+
+  for (const query of ['morning', 'ayatul kursi', 'rain', 'duaa safar']) {
+    await searchBox.clear();
+    await searchBox.pressSequentially(query, { delay: 25 });
+  }
+
+  await expect(page.getByRole('button', { name: /^Setting out on a journey/ })).toBeInViewport();
+});

@@ -18,7 +18,10 @@ function getDuaId(dua: Dua): string {
   return dua.id;
 }
 
-/** A virtualised list of `DuaRow`s. */
+/**
+ * A virtualised list of `DuaRow`s. Never change `data` in a transition or deferred render:
+ * FlashList mutates its state while rendering, so an interrupted render leaves rows without items.
+ */
 export function DuaList({ clears = 'homeBar', ...props }: DuaListProps): ReactElement {
   const clearances = { homeBar: useBottomInset(), tabBar: useTabBarClearance() };
   return (

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DuaList } from '../../components/dua/DuaList';
@@ -17,6 +17,8 @@ export const SearchResults = memo(function SearchResultList({
   duas,
 }: SearchResult): ReactElement {
   const { t } = useTranslation();
+  // Deferred, so that a row that stays in the results is not rendered with the new ones.
+  const highlightedQuery = useDeferredValue(query);
   const listRef = useRef<FlashListRef<Dua>>(null);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -28,7 +30,7 @@ export const SearchResults = memo(function SearchResultList({
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       data={useGradualRows(duas)}
-      renderItem={({ item }) => <DuaRow dua={item} query={query} />}
+      renderItem={({ item }) => <DuaRow dua={item} query={highlightedQuery} />}
       ListHeaderComponent={
         <LiveRegion style={styles.count}>
           <SectionTitle>{t('library.duaCount', { count: duas.length })}</SectionTitle>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useState } from 'react';
 import { getCategories, getDuas } from '../../content';
 import { memoize } from '../../content/memoize';
 import type { Dua } from '../../content/types';
@@ -14,12 +14,22 @@ const INDEX_DELAY_MS = 250;
 
 const getDuaSearch = memoize(() => createDuaSearch(getDuas(), getCategories()));
 
-/** The result for `text`, computed in a deferred render; null while `text` is blank. */
+/**
+ * The result for `text`, computed after the keystroke's own render; null while `text` is blank.
+ * A timer is used because `DuaList` cannot take its data from a deferred render.
+ */
 export function useDuaSearch(text: string): SearchResult | null {
-  const query = useDeferredValue(text.trim());
+  const query = text.trim();
+  const [result, setResult] = useState<SearchResult | null>(null);
   useEffect(() => {
     const timer = setTimeout(getDuaSearch, INDEX_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  return useMemo(() => (query === '' ? null : { query, duas: getDuaSearch()(query) }), [query]);
+  useEffect(() => {
+    const timer = setTimeout(() =>
+      setResult(query === '' ? null : { query, duas: getDuaSearch()(query) }),
+    );
+    return () => clearTimeout(timer);
+  }, [query]);
+  return result;
 }

@@ -1,19 +1,29 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-/** More rows than a phone's screen and the list's draw distance hold. */
+/** About as many rows as the list mounts on a phone. */
 const GRADUAL_ROW_COUNT = 10;
 
+/** Corrects the first of `shownRows` that differs from `rows`; returns `rows` if none does. */
+function advanceRows<Row>(shownRows: Row[], rows: Row[]): Row[] {
+  const index = rows.slice(0, GRADUAL_ROW_COUNT).findIndex((row, i) => row !== shownRows[i]);
+  if (index === -1) {
+    return rows;
+  }
+  const correctRows = rows.slice(0, index + 1);
+  return [...correctRows, ...shownRows.slice(index + 1).filter(row => !correctRows.includes(row))];
+}
+
 /**
- * `rows`, released one per render after mounting. FlashList would otherwise mount its first
+ * `rows`, reached from the top by one row per render. FlashList would otherwise render a whole
  * screenful in a single task, which delays the next keystroke.
  */
 export function useGradualRows<Row>(rows: Row[]): Row[] {
-  const [rowLimit, setRowLimit] = useState(1);
-  const isComplete = rowLimit >= GRADUAL_ROW_COUNT;
+  const [shownRows, setShownRows] = useState(() => rows.slice(0, 1));
   useEffect(() => {
-    if (!isComplete) {
-      startTransition(() => setRowLimit(rowLimit + 1));
+    if (shownRows !== rows) {
+      const timer = setTimeout(() => setShownRows(advanceRows(shownRows, rows)));
+      return () => clearTimeout(timer);
     }
-  }, [rowLimit, isComplete]);
-  return isComplete ? rows : rows.slice(0, rowLimit);
+  }, [shownRows, rows]);
+  return shownRows;
 }
